@@ -1,0 +1,7 @@
+/** Conversions of large data, which are too slow in interpreted JavaScript. */
+export interface Codecs {
+  gzip(bytes: Uint8Array): Promise<Uint8Array>;
+  /** Rejects damaged input, and output longer than `maxBytes`. */
+  gunzip(bytes: Uint8Array, maxBytes: number): Promise<Uint8Array>;
+  decodeUtf8(bytes: Uint8Array): string;
+}
