@@ -1,0 +1,99 @@
+import {
+  readToken,
+  refuseToken,
+  STEAM_DIGITS,
+  type Token,
+  type TokenName,
+  type TokenReading,
+} from './token';
+import { percentDecode, readParameters } from './uri-parameters';
+
+const STEAM_ISSUER = 'Steam';
+const CODE_PARAMETERS = ['secret', 'algorithm', 'digits', 'period', 'counter', 'encoder'];
+
+/** Whether a text means to set up one account, usable or not. Such a text holds a secret. */
+export function isSetupCode(text: string): boolean {
+  // Steam's links to games and pages share the scheme, but always have a path.
+  return /^(?:(?:apple-)?otpauth:|phonefactor:|steam:\/\/[^/]*$)/i.test(text.trim());
+}
+
+/** Whether a text is one of Google Authenticator's export codes, which hold several secrets. */
+export function isExportCode(text: string): boolean {
+  return /^otpauth-migration:/i.test(text.trim());
+}
+
+export function parseSetupCode(text: string): TokenReading {
+  const [, scheme = '', rest = ''] = /^([a-z-]+):\/\/([^]*)$/i.exec(text.trim()) ?? [];
+  switch (scheme.toLowerCase()) {
+    case 'otpauth':
+    case 'apple-otpauth':
+      return parseOtpauth(rest);
+    case 'steam':
+      return readToken({ type: 'steam', issuer: STEAM_ISSUER, secret: percentDecode(rest) });
+    case 'phonefactor':
+      return refuseToken('pushOnly');
+    default:
+      return refuseToken('malformed');
+  }
+}
+
+function parseOtpauth(rest: string): TokenReading {
+  // Names come with "?" and "#" unescaped, so the query starts where a parameter does.
+  const [, host = '', path = '', query = ''] =
+    /^([^/?]*)\/?([^]*?)(?:\?(&?[\w-]+=[^]*))?$/.exec(rest) ?? [];
+  const { values, conflicts } = readParameters(query.replace(/#[^#&]*$/, ''));
+  const name = splitName(percentDecode(path).trim(), values.get('issuer'));
+  if (CODE_PARAMETERS.some((parameter) => conflicts.has(parameter))) {
+    return refuseToken('ambiguous', name);
+  }
+
+  const type = tokenType(host.toLowerCase(), name.issuer, values);
+  if (!type) return refuseToken('type', name);
+  return readToken({
+    ...name,
+    type,
+    secret: values.get('secret'),
+    algorithm: values.get('algorithm'),
+    digits: values.get('digits'),
+    period: values.get('period'),
+    counter: values.get('counter'),
+  });
+}
+
+function tokenType(host: string, issuer: string, values: Map<string, string>): string | undefined {
+  if (host !== 'totp') return host;
+  const encoder = values.get('encoder')?.toLowerCase();
+  if (encoder) return encoder === 'steam' ? 'steam' : undefined;
+  // Valve's own codes say "Steam" in the issuer and nowhere else.
+  const digits = Number(values.get('digits') ?? STEAM_DIGITS);
+  return issuer.toLowerCase() === 'steam' && digits === STEAM_DIGITS ? 'steam' : host;
+}
+
+/** Splits "Issuer:Account". An issuer that is stated apart wins, and may hold a colon itself. */
+export function splitName(name: string, statedIssuer?: string): TokenName {
+  const colon =
+    statedIssuer && name.startsWith(`${statedIssuer}:`) ? statedIssuer.length : name.indexOf(':');
+  return {
+    issuer: statedIssuer || name.slice(0, Math.max(colon, 0)),
+    label: name.slice(colon + 1),
+  };
+}
+
+/** Spells out every value, and marks Steam as KeePassXC does. */
+export function toSetupUri(token: Token): string {
+  const { type, issuer, label, secret, algorithm, digits, period, counter } = token;
+  const names = issuer || label.includes(':') ? [issuer, label] : [label];
+  const parameters = {
+    secret,
+    ...(issuer ? { issuer } : {}),
+    algorithm,
+    digits,
+    ...(type === 'hotp' ? { counter } : { period }),
+    ...(type === 'steam' ? { encoder: 'steam' } : {}),
+  };
+  const path = names.map(encodeURIComponent).join(':');
+  const query = Object.entries(parameters)
+    .map(([name, value]) => `${name}=${encodeURIComponent(value)}`)
+    .join('&');
+  return `otpauth://${type === 'hotp' ? 'hotp' : 'totp'}/${path}?${query}`;
+}
