@@ -9,5 +9,6 @@ export interface Files {
   sync(path: string): Promise<void>;
   /** Rejects when `to` exists, because an overwriting move deletes its target first. */
   move(from: string, to: string): Promise<void>;
+  /** Does nothing when the file is missing. */
   remove(path: string): Promise<void>;
 }
