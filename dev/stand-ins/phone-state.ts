@@ -52,6 +52,8 @@ interface Traces {
   hapticTicks: number;
   /** Picked pictures that the app has not discarded. */
   pictureCopies: number;
+  /** Shared files whose copies the app has not discarded. */
+  sharedCopies: number;
   keychain: Record<string, { value: string; biometric: boolean }>;
   /** A secret has the uptime at which the system removes it. */
   clip: { text: string; expiresAt: number | null };
@@ -97,6 +99,7 @@ const NEW_PHONE: PhoneState = {
   privacyKeys: [],
   hapticTicks: 0,
   pictureCopies: 0,
+  sharedCopies: 0,
   keychain: {},
   clip: { text: '', expiresAt: null },
   sleptMs: 0,

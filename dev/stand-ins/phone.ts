@@ -76,14 +76,14 @@ export function createPhone(phone: PhoneStore, disk: Disk, chooser: Chooser): Ph
     launch() {
       app.alive = false;
       app = { alive: true, fileStepsLeft: Infinity };
-      phone.setState({ privacyKeys: [], pictureCopies: 0 });
+      phone.setState({ privacyKeys: [], pictureCopies: 0, sharedCopies: 0 });
       const parts = {
         addressBook: createAddressBook(phone, systemUi),
         camera: { permission: createPermission(phone, systemUi, 'cameraPermission'), Preview },
         clipboard,
         clock,
         cryptography: { ...wasmCryptography },
-        documents: createDocuments(systemUi, chooser),
+        documents: createDocuments(phone, systemUi, chooser),
         files: createFiles(phone, disk, app),
         keychain: createKeychain(phone, screenLock, app),
         lifecycle: createLifecycle(phone, app),

@@ -22,7 +22,11 @@ export interface Chooser {
   receive(file: NamedFile): void;
 }
 
-export function createDocuments(systemUi: SystemUi, chooser: Chooser): Documents {
+export function createDocuments(
+  phone: PhoneStore,
+  systemUi: SystemUi,
+  chooser: Chooser,
+): Documents {
   return {
     async pick(maxBytes) {
       const [file] = await Promise.all([chooser.file(), systemUi.show('sheet')]);
@@ -32,8 +36,10 @@ export function createDocuments(systemUi: SystemUi, chooser: Chooser): Documents
     },
     async share(name, bytes) {
       chooser.receive({ name, bytes: new Uint8Array(bytes) });
+      phone.setState(({ sharedCopies }) => ({ sharedCopies: sharedCopies + 1 }));
       await systemUi.show('sheet');
     },
+    discardShared: async () => phone.setState({ sharedCopies: 0 }),
   };
 }
 

@@ -9,4 +9,6 @@ export interface Documents {
   pick(maxBytes: number): Promise<DocumentPick>;
   /** Resolves the same way whether the user saved the file or dismissed the sheet. */
   share(name: string, bytes: Uint8Array): Promise<void>;
+  /** Deletes the copies that `share` leaves for a receiver that reads late. A launch does it too. */
+  discardShared(): Promise<void>;
 }
