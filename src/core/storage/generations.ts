@@ -89,6 +89,7 @@ export class Generations {
 
   async remove(removed: NumberedFile[]): Promise<void> {
     for (const file of removed) await this.files.remove(this.path(file));
+    if (removed.length > 0) await this.files.sync(this.folder);
   }
 
   private async removingOnFailure(file: NumberedFile, step: () => Promise<void>): Promise<void> {
