@@ -1,3 +1,5 @@
+import { toBase32 } from '@exodus/bytes/base32.js';
+import { fromBase64 } from '@exodus/bytes/base64.js';
 import { Secret } from 'otpauth';
 
 /** Services print keys in groups, and pad them or not. */
@@ -18,4 +20,12 @@ export function readBase32Secret(text: string): string | null {
 export function readHexSecret(text: string): string | null {
   const digits = /^(?:0x)?([\da-f]+)$/i.exec(withoutSeparators(text).replaceAll(':', ''))?.[1];
   return digits && digits.length % 2 === 0 ? Secret.fromHex(digits).base32 : null;
+}
+
+export function readBase64Secret(text: string): string | null {
+  try {
+    return toBase32(fromBase64(text.trim()));
+  } catch {
+    return null;
+  }
 }

@@ -1,6 +1,9 @@
 import {
+  type RawToken,
+  readName,
   readToken,
   refuseToken,
+  renamed,
   STEAM_DIGITS,
   type Token,
   type TokenName,
@@ -35,6 +38,19 @@ export function parseSetupCode(text: string): TokenReading {
     default:
       return refuseToken('malformed');
   }
+}
+
+/**
+ * A password manager's code field: a setup code, or the bare key. The name of the item that holds
+ * it fills in what the field does not say.
+ */
+export function parseKeyOrSetupCode(text: string, item: RawToken): TokenReading {
+  if (!text.includes(':')) return readToken({ ...item, secret: text });
+  const fallback = readName(item);
+  return renamed(parseSetupCode(text), ({ issuer, label }) => ({
+    issuer: issuer || fallback.issuer,
+    label: label || fallback.label,
+  }));
 }
 
 function parseOtpauth(rest: string): TokenReading {

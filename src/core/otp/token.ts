@@ -78,6 +78,15 @@ export function refuseToken(fault: TokenFault, raw: RawToken = {}): TokenReading
   return { ok: false, fault, name: readName(raw) };
 }
 
+export function renamed(
+  reading: TokenReading,
+  rename: (name: TokenName) => TokenName,
+): TokenReading {
+  return reading.ok
+    ? { ok: true, token: { ...reading.token, ...rename(reading.token) } }
+    : { ...reading, name: rename(reading.name) };
+}
+
 function wholeNumber(value: string | number | null | undefined, absent: number): number | null {
   const text = String(value ?? '').trim();
   if (!text) return absent;

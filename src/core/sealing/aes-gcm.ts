@@ -1,0 +1,49 @@
+export const KEY_LENGTH = 32;
+export const NONCE_LENGTH = 12;
+
+export interface GcmMessage {
+  key: Uint8Array;
+  nonce: Uint8Array;
+  /** When encrypted, the ciphertext followed by its 16-byte tag. */
+  data: Uint8Array;
+  associatedData?: Uint8Array;
+}
+
+export function joinBytes(...parts: Uint8Array[]): Uint8Array {
+  const joined = new Uint8Array(parts.reduce((length, part) => length + part.length, 0));
+  let offset = 0;
+  for (const part of parts) {
+    joined.set(part, offset);
+    offset += part.length;
+  }
+  return joined;
+}
+
+export function encryptGcm(message: GcmMessage): Promise<Uint8Array> {
+  return runGcm('encrypt', message);
+}
+
+/** Null when the key is wrong or the data was changed, which look the same. */
+export function decryptGcm(message: GcmMessage): Promise<Uint8Array | null> {
+  return runGcm('decrypt', message).catch(() => null);
+}
+
+/** Splits the usual layout: a nonce, then the encrypted data. */
+export function splitNonce(bytes: Uint8Array): Pick<GcmMessage, 'nonce' | 'data'> {
+  return { nonce: bytes.subarray(0, NONCE_LENGTH), data: bytes.subarray(NONCE_LENGTH) };
+}
+
+async function runGcm(
+  direction: 'encrypt' | 'decrypt',
+  { key, nonce, data, associatedData }: GcmMessage,
+): Promise<Uint8Array> {
+  const cipherKey = await crypto.subtle.importKey('raw', key.slice(), 'AES-GCM', false, [
+    direction,
+  ]);
+  const parameters = {
+    name: 'AES-GCM',
+    iv: nonce.slice(),
+    ...(associatedData && { additionalData: associatedData.slice() }),
+  };
+  return new Uint8Array(await crypto.subtle[direction](parameters, cipherKey, data.slice()));
+}
