@@ -1,0 +1,14 @@
+const { join } = require('node:path');
+
+const { getDefaultConfig } = require('expo/metro-config');
+const { withNativeWind } = require('nativewind/metro');
+
+const config = getDefaultConfig(__dirname);
+config.watchFolders = [join(__dirname, '..')];
+config.resolver.assetExts.push('wasm');
+
+module.exports = withNativeWind(config, {
+  input: '../src/theme/global.css',
+  inlineRem: 16,
+  disableTypeScriptGeneration: true,
+});

@@ -1,0 +1,1 @@
+export const managed = {} as const;
