@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
-/** Above the largest QR code with every character percent-encoded. */
-export const MAX_URL_LENGTH = 16_384;
+/** Above the fullest QR code with every byte percent-encoded. */
+export const MAX_URL_LENGTH = 10_000;
 export const MAX_CATEGORY_LENGTH = 40;
 /** The category of a host that is on no list. */
 export const UNLISTED = 'unlisted';
