@@ -1,0 +1,30 @@
+import closeWithGrace from 'close-with-grace';
+
+import { reportFailure } from './cli/output';
+import { readConfig } from './config';
+import { openPool } from './database/pool';
+import { keepHouse } from './housekeeping';
+import { buildApp } from './http/app';
+import { HOUR_MS } from './time';
+
+const SHUTDOWN_GRACE_MS = 10_000;
+
+async function serve(): Promise<void> {
+  const config = readConfig();
+  const db = openPool(config.DATABASE_URL);
+  const app = await buildApp(db, config);
+
+  await keepHouse(config, app.log);
+  setInterval(() => {
+    keepHouse(config, app.log).catch((error) => app.log.error(error, 'Housekeeping failed.'));
+  }, HOUR_MS).unref();
+
+  closeWithGrace({ delay: SHUTDOWN_GRACE_MS }, async ({ signal, err }) => {
+    app.log[err ? 'fatal' : 'info']({ signal, err }, 'Stopping.');
+    await app.close();
+    await db.close();
+  });
+  await app.listen({ host: config.HOST, port: config.PORT });
+}
+
+serve().catch(reportFailure);
