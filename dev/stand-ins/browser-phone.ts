@@ -29,12 +29,14 @@ export interface BrowserPhone {
 /** The stand-ins in a browser tab, with their data kept across a reload. */
 export async function createBrowserPhone({
   serverUrl,
+  wifiLabUrl,
 }: {
   serverUrl: string;
+  wifiLabUrl?: string;
 }): Promise<BrowserPhone> {
   const store = restorePhoneStore(window.merlonPhonePreset);
   const disk = await restoreDisk();
-  const phone = createPhone(store, disk, browserChooser);
+  const phone = createPhone(store, { disk, chooser: browserChooser, wifiLabUrl });
   const { parts } = phone.launch();
 
   const device: Device = {

@@ -6,7 +6,7 @@ import type { AppProcess } from './lifecycle';
 import { nodeCodecs } from './node-codecs';
 import { createPhone, type PhoneControls } from './phone';
 import { type Conditions, createPhoneStore, type PhoneStore } from './phone-state';
-import type { NamedFile, Photo } from './pickers';
+import type { Chooser, NamedFile, Photo } from './pickers';
 
 interface MemoryControls extends PhoneControls {
   /** Queues the user's choice. With nothing queued, the user cancels the picker. */
@@ -47,19 +47,21 @@ function createPreferences(
 /** A whole phone in memory, for tests, benchmarks and the inspect command. */
 export function createMemoryPhone({
   backend = { url: 'http://127.0.0.1:0', allowLoopbackHttp: true },
+  wifiLabUrl,
   ...conditions
-}: Partial<Conditions> & { backend?: Backend } = {}): MemoryPhone {
+}: Partial<Conditions> & { backend?: Backend; wifiLabUrl?: string } = {}): MemoryPhone {
   const store = createPhoneStore(conditions);
   const disk = new Disk();
   const preferences = new Map<string, string>();
   const nextFiles: NamedFile[] = [];
   const nextPhotos: Photo[] = [];
   const sharedFiles: NamedFile[] = [];
-  const phone = createPhone(store, disk, {
+  const chooser: Chooser = {
     file: async () => nextFiles.shift() ?? null,
     photo: async () => nextPhotos.shift() ?? null,
     receive: (file) => sharedFiles.push(file),
-  });
+  };
+  const phone = createPhone(store, { disk, chooser, wifiLabUrl });
 
   function launch(): Device {
     const { app, parts } = phone.launch();

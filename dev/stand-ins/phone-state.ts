@@ -6,6 +6,8 @@ import type { Connection } from '@/device/network';
 import type { PermissionState } from '@/device/permission';
 import type { System } from '@/device/system';
 
+import type { WifiScenario } from '../wifi-lab/scenarios';
+
 /** How the phone and its user behave. A test or the control panel may change any of it. */
 export interface Conditions {
   platform: System['platform'];
@@ -18,6 +20,7 @@ export interface Conditions {
   vpn: boolean;
   ssid: string;
   address: string;
+  wifiScenario: WifiScenario;
 
   cameraPermission: PermissionState;
   contactsPermission: PermissionState;
@@ -79,6 +82,7 @@ const NEW_PHONE: PhoneState = {
   vpn: false,
   ssid: 'Harbour Cafe',
   address: '192.168.1.23',
+  wifiScenario: 'healthy',
   cameraPermission: 'undetermined',
   contactsPermission: 'undetermined',
   locationPermission: 'undetermined',

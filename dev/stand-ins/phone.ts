@@ -11,6 +11,7 @@ import { type AppProcess, createLifecycle } from './lifecycle';
 import { createPermission } from './permission';
 import type { Conditions, PhoneState, PhoneStore } from './phone-state';
 import { type Chooser, createDocuments, createPictures } from './pickers';
+import { createProbes } from './probes';
 import { createScreenLock } from './screen-lock';
 import {
   createAddressBook,
@@ -38,6 +39,12 @@ export interface PhoneControls extends CameraControls, ClipboardControls, ClockC
   changeBiometrics(): void;
 }
 
+interface Surroundings {
+  disk: Disk;
+  chooser: Chooser;
+  wifiLabUrl?: string;
+}
+
 interface Phone {
   controls: PhoneControls;
   /** Kills the running app, if any. The caller adds the parts in which Node and a browser differ. */
@@ -45,7 +52,7 @@ interface Phone {
 }
 
 /** Wires up the stand-ins that the memory phone and the browser phone share. */
-export function createPhone(phone: PhoneStore, disk: Disk, chooser: Chooser): Phone {
+export function createPhone(phone: PhoneStore, { disk, chooser, wifiLabUrl }: Surroundings): Phone {
   const systemUi = createSystemUi(phone);
   const screenLock = createScreenLock(phone, systemUi);
   const { clock, controls: clockControls } = createClock(phone);
@@ -86,10 +93,11 @@ export function createPhone(phone: PhoneStore, disk: Disk, chooser: Chooser): Ph
         documents: createDocuments(phone, systemUi, chooser),
         files: createFiles(phone, disk, app),
         keychain: createKeychain(phone, screenLock, app),
-        lifecycle: createLifecycle(phone, app),
+        lifecycle: createLifecycle(phone, systemUi, app),
         network: createNetwork(phone, systemUi),
         notifications: createNotifications(phone, systemUi),
         pictures: createPictures(phone, systemUi, chooser),
+        probes: createProbes({ labUrl: wifiLabUrl, scenario: () => phone.getState().wifiScenario }),
         screenLock,
         screenPrivacy: createScreenPrivacy(phone),
         system: createSystem(phone),

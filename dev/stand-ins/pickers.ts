@@ -22,6 +22,11 @@ export interface Chooser {
   receive(file: NamedFile): void;
 }
 
+async function inSheet<Choice>(systemUi: SystemUi, choice: Promise<Choice>): Promise<Choice> {
+  await systemUi.show('sheet', choice);
+  return choice;
+}
+
 export function createDocuments(
   phone: PhoneStore,
   systemUi: SystemUi,
@@ -29,7 +34,7 @@ export function createDocuments(
 ): Documents {
   return {
     async pick(maxBytes) {
-      const [file] = await Promise.all([chooser.file(), systemUi.show('sheet')]);
+      const file = await inSheet(systemUi, chooser.file());
       if (!file) return { outcome: 'cancelled' };
       if (file.bytes.length > maxBytes) return { outcome: 'tooLarge' };
       return { outcome: 'picked', name: file.name, bytes: new Uint8Array(file.bytes) };
@@ -49,7 +54,7 @@ export function createPictures(phone: PhoneStore, systemUi: SystemUi, chooser: C
 
   return {
     async pick() {
-      const [photo] = await Promise.all([chooser.photo(), systemUi.show('sheet')]);
+      const photo = await inSheet(systemUi, chooser.photo());
       if (!photo) return null;
       countCopies(1);
       let discarded = false;

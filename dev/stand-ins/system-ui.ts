@@ -5,7 +5,8 @@ export interface SystemUi {
    * Covers the app with a prompt, or a sheet such as a picker, until the user answers.
    * As on a phone, the app gets the answer a moment before it is active again.
    */
-  show(kind: 'prompt' | 'sheet'): Promise<void>;
+  show(kind: 'prompt' | 'sheet', answer?: Promise<unknown>): Promise<void>;
+  isOpen(): boolean;
   /** The user went elsewhere, so the app does not become active by itself. */
   cancelReturn(): void;
 }
@@ -27,15 +28,19 @@ function untilUserAnswers(phone: PhoneStore): Promise<void> {
 }
 
 export function createSystemUi(phone: PhoneStore): SystemUi {
+  let openRequests = 0;
   let returning: ReturnType<typeof setTimeout> | undefined;
   const cancelReturn = (): void => clearTimeout(returning);
 
   return {
     cancelReturn,
-    async show(kind) {
+    isOpen: () => openRequests > 0,
+    async show(kind, answer) {
       cancelReturn();
+      openRequests++;
       phone.setState(({ platform }) => ({ presence: PRESENCE_UNDER[platform][kind] }));
-      await untilUserAnswers(phone);
+      await Promise.allSettled([answer, untilUserAnswers(phone)]);
+      openRequests--;
       returning = setTimeout(() => phone.setState({ presence: 'active' }));
     },
   };

@@ -12,6 +12,7 @@ import type { Network } from './network';
 import type { Notifications } from './notifications';
 import type { Pictures } from './pictures';
 import type { Preferences } from './preferences';
+import type { Probes } from './probes';
 import type { ScreenLock } from './screen-lock';
 import type { ScreenPrivacy } from './screen-privacy';
 import type { System } from './system';
@@ -39,6 +40,7 @@ export interface Device {
   notifications: Notifications;
   pictures: Pictures;
   preferences: Preferences;
+  probes: Probes;
   screenLock: ScreenLock;
   screenPrivacy: ScreenPrivacy;
   system: System;

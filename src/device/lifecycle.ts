@@ -3,6 +3,8 @@ export type AppPresence = 'active' | 'inactive' | 'background';
 
 export interface Lifecycle {
   presence(): AppPresence;
+  /** True while a prompt, picker or share sheet that the app asked for awaits its answer. */
+  systemUiOpen(): boolean;
   /** Returns the function that unsubscribes. */
   subscribe(listener: (presence: AppPresence) => void): () => void;
 }

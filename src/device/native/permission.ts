@@ -1,6 +1,7 @@
 import type { PermissionResponse } from 'expo';
 
 import type { Permission, PermissionState } from '../permission';
+import { withSystemUi } from './lifecycle';
 
 function toState({ granted, status, canAskAgain }: PermissionResponse): PermissionState {
   if (granted) return 'granted';
@@ -14,6 +15,6 @@ export function expoPermission(
 ): Permission {
   return {
     state: async () => toState(await get()),
-    request: async () => toState(await request()),
+    request: async () => toState(await withSystemUi(request)),
   };
 }
