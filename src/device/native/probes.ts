@@ -5,20 +5,11 @@ import {
   initializeSslPinning,
 } from 'react-native-ssl-public-key-pinning';
 
-import builtIn from '@/constants/probe-targets.json';
-
-import type { PinnedTarget, Probes, ProbeTarget } from '../probes';
-
-function pinnedTarget(target: ProbeTarget & { roots: Record<string, string> }): PinnedTarget {
-  return { host: target.host, path: target.path, pins: Object.values(target.roots) };
-}
+import type { Probes } from '../probes';
+import { builtInTargets } from './probe-targets';
 
 export const probes: Probes = {
-  targets: {
-    pinned: [pinnedTarget(builtIn.first), pinnedTarget(builtIn.second)],
-    plain: builtIn.plain,
-    pinsExpireOn: builtIn.pinsExpireOn,
-  },
+  targets: builtInTargets,
 
   // The library's `expirationDate` is left out: past it, pinning stops without a word.
   setPins: async (hosts) =>
