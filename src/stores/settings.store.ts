@@ -7,12 +7,16 @@ import { savedValue } from './saved-value';
 const settingsSchema = z.object({
   autoLockMinutes: z.int().min(1).max(60),
   clipboardClearSeconds: z.int().min(10).max(600),
+  /** Counts only once the system permits notifications too. */
+  notifyOfUpdates: z.boolean(),
 });
-type Settings = z.infer<typeof settingsSchema>;
+export type Settings = z.infer<typeof settingsSchema>;
 
-const DEFAULTS: Settings = { autoLockMinutes: 5, clipboardClearSeconds: 60 };
+const DEFAULTS: Settings = { autoLockMinutes: 5, clipboardClearSeconds: 60, notifyOfUpdates: true };
 
 interface SettingsActions {
+  loaded: Promise<void>;
+  /** Rejects, and changes nothing, when a value is out of range or cannot be stored. */
   change: (changes: Partial<Settings>) => Promise<void>;
 }
 
@@ -23,11 +27,11 @@ export const settingsStore = perDevice((device) => {
     schema: settingsSchema,
     initial: DEFAULTS,
   });
-  const store = createStore<Settings & SettingsActions>()((set) => ({
+  return createStore<Settings & SettingsActions>()((set) => ({
     ...DEFAULTS,
-    change: async (changes) => set(await saved.update((current) => ({ ...current, ...changes }))),
+    // The defaults stand while the storage cannot be read.
+    loaded: saved.read().then(set, () => undefined),
+    change: async (changes) =>
+      set(await saved.update((current) => settingsSchema.parse({ ...current, ...changes }))),
   }));
-  // The defaults stand while the storage cannot be read.
-  saved.read().then(store.setState, () => undefined);
-  return store;
 });
