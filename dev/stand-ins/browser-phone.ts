@@ -11,6 +11,12 @@ import { keepAcrossReloads, keepFile, restoreDisk, restorePhoneStore } from './b
 import { createPhone, type PhoneControls } from './phone';
 import type { Conditions, PhoneStore } from './phone-state';
 
+interface Addresses {
+  serverUrl: string;
+  standInBackendUrl?: string;
+  wifiLabUrl?: string;
+}
+
 declare global {
   interface Window {
     /** For Playwright and the browser's console. */
@@ -29,19 +35,18 @@ export interface BrowserPhone {
 /** The stand-ins in a browser tab, with their data kept across a reload. */
 export async function createBrowserPhone({
   serverUrl,
+  standInBackendUrl = serverUrl,
   wifiLabUrl,
-}: {
-  serverUrl: string;
-  wifiLabUrl?: string;
-}): Promise<BrowserPhone> {
+}: Addresses): Promise<BrowserPhone> {
   const store = restorePhoneStore(window.merlonPhonePreset);
   const disk = await restoreDisk();
   const phone = createPhone(store, { disk, chooser: browserChooser, wifiLabUrl });
   const { parts } = phone.launch();
+  const url = store.getState().usesStandInBackend ? standInBackendUrl : serverUrl;
 
   const device: Device = {
     ...parts,
-    backend: { url: serverUrl, allowLoopbackHttp: true },
+    backend: { url, allowLoopbackHttp: true },
     camera: await withWebcam(store, parts.camera),
     codecs: browserCodecs,
     files: keepAcrossReloads(parts.files, disk),

@@ -21,6 +21,8 @@ export interface Conditions {
   ssid: string;
   address: string;
   wifiScenario: WifiScenario;
+  /** The browser phone's choice between the real server and the stand-in, made as it starts. */
+  usesStandInBackend: boolean;
 
   cameraPermission: PermissionState;
   contactsPermission: PermissionState;
@@ -83,6 +85,7 @@ const NEW_PHONE: PhoneState = {
   ssid: 'Harbour Cafe',
   address: '192.168.1.23',
   wifiScenario: 'healthy',
+  usesStandInBackend: false,
   cameraPermission: 'undetermined',
   contactsPermission: 'undetermined',
   locationPermission: 'undetermined',
