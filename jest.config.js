@@ -11,8 +11,8 @@ const phoneProject = (platform) => ({
   testMatch: ['<rootDir>/{src,dev}/**/*.test.tsx'],
   transformIgnorePatterns: [expoPackages.replace('(?!(', `(?!(${esmPackages}|`), ...expoExceptions],
   moduleNameMapper: {
-    ...moduleNameMapper,
     '\\.css$': '<rootDir>/dev/testing/empty.js',
+    ...moduleNameMapper,
     '^react-native-gesture-handler/ReanimatedSwipeable$':
       'react-native-gesture-handler/src/components/ReanimatedSwipeable',
   },

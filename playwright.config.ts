@@ -1,0 +1,39 @@
+import { defineConfig } from '@playwright/test';
+
+import { EXPO_ENVIRONMENT, expoArguments } from './dev/web-app';
+
+// E2E_APP_URL names a bundler that is running already, such as that of `npm run dev`.
+const { E2E_APP_URL, E2E_PORT = '8099' } = process.env;
+const baseURL = E2E_APP_URL ?? `http://localhost:${E2E_PORT}`;
+
+export default defineConfig({
+  testDir: 'e2e',
+  globalSetup: './e2e/support/bundle.ts',
+  timeout: 180_000,
+  expect: { timeout: 20_000 },
+  fullyParallel: true,
+  forbidOnly: !!process.env.CI,
+  reporter: 'list',
+  use: {
+    baseURL,
+    actionTimeout: 30_000,
+    viewport: { width: 390, height: 844 },
+    locale: 'en-US',
+    timezoneId: 'UTC',
+    permissions: ['camera', 'clipboard-read', 'clipboard-write'],
+    screenshot: 'only-on-failure',
+  },
+  projects: [
+    { name: 'app', testMatch: '*.spec.ts', testIgnore: '*.interop.spec.ts' },
+    { name: 'interop', testMatch: '*.interop.spec.ts' },
+  ],
+  webServer: E2E_APP_URL
+    ? undefined
+    : {
+        command: `npx expo ${expoArguments(E2E_PORT).join(' ')} --no-dev`,
+        cwd: 'dev',
+        env: EXPO_ENVIRONMENT,
+        url: `${baseURL}/status`,
+        timeout: 180_000,
+      },
+});
