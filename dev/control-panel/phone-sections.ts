@@ -64,6 +64,7 @@ export function phoneSections({ store, controls }: BrowserPhone): HTMLElement[] 
       field('App is', 'presence', { active: 'In front', inactive: 'Covered', background: 'Left' }),
       button('Let 10 minutes pass', () => controls.sleep(TIME_AWAY_MS)),
       button('Set the clock right', () => controls.setWallClock(Date.now())),
+      button('Run the background task', () => void controls.runBackgroundTask()),
     ),
     section(
       'Permissions',

@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { AppState } from 'react-native';
 
 import type { Device } from '@/device/device';
+import { runBackgroundWork } from '@/stores/due-work';
 
 import { withWebcam } from './browser/camera';
 import { browserChooser } from './browser/chooser';
@@ -17,10 +18,15 @@ interface Addresses {
   wifiLabUrl?: string;
 }
 
+interface BrowserControls extends PhoneControls {
+  /** Does what the system's scheduler would start. */
+  runBackgroundTask(): Promise<void>;
+}
+
 declare global {
   interface Window {
     /** For Playwright and the browser's console. */
-    merlonPhone: PhoneControls;
+    merlonPhone: BrowserControls;
     /** The conditions that a new phone starts with. Set it before the app loads. */
     merlonPhonePreset?: Partial<Conditions>;
   }
@@ -28,7 +34,7 @@ declare global {
 
 export interface BrowserPhone {
   device: Device;
-  controls: PhoneControls;
+  controls: BrowserControls;
   store: PhoneStore;
 }
 
@@ -52,8 +58,9 @@ export async function createBrowserPhone({
     files: keepAcrossReloads(parts.files, disk),
     preferences: AsyncStorage,
   };
-  const controls: PhoneControls = {
+  const controls: BrowserControls = {
     ...phone.controls,
+    runBackgroundTask: () => runBackgroundWork(device),
     writeFile(path, bytes) {
       phone.controls.writeFile(path, bytes);
       return keepFile(disk, path);
