@@ -1,7 +1,8 @@
 import fc from 'fast-check';
 import { URL as ExpoUrl } from 'whatwg-url-minimum';
 
-import { canonicalUrl, MAX_URL_LENGTH, unicodeHost } from './canonical-url';
+import { canonicalUrl, unicodeHost } from './canonical-url';
+import { MAX_URL_LENGTH } from './url-check';
 
 const NodeUrl = globalThis.URL;
 

@@ -1,7 +1,7 @@
 import { toASCII, toUnicode } from 'tr46';
 
-/** Above the fullest QR code with every byte percent-encoded. */
-export const MAX_URL_LENGTH = 10_000;
+import { MAX_URL_LENGTH } from './url-check';
+
 const MAX_HOST_LENGTH = 253;
 
 /** An http or https address in the one ASCII spelling that is checked, shown and opened. */
