@@ -1,1 +1,191 @@
-export const scanner = {} as const;
+export const scanner = {
+  title: 'Scan a QR code',
+  hint: 'Links are checked before they open',
+  camera: {
+    frame: 'Camera view. Point the camera at a QR code.',
+    torch: 'Torch',
+    again: 'Scan this code again',
+    failed: 'The camera did not start',
+    failedWhy: 'Another app may be using it. You can still import a picture of the code.',
+  },
+  permission: {
+    ask: 'Allow access',
+    camera: {
+      title: 'Camera access is off',
+      message:
+        'Merlon uses the camera only to read QR codes, and keeps no pictures. Allow it in Settings, or import a picture of the code.',
+    },
+    contacts: {
+      title: 'Contacts access is off',
+      message:
+        'Merlon needs it only to add this contact, and never reads the others. Allow it in Settings, then add the contact again.',
+    },
+  },
+  picture: {
+    import: 'Import image',
+    reading: 'Reading image',
+    another: 'Choose another image',
+    several: 'This image has {{count}} codes',
+    noCode: {
+      title: 'No QR code found',
+      message: 'If there is one, crop the image so that the whole code is large and sharp.',
+    },
+    unreadable: {
+      title: 'Could not open that image',
+      message: 'It may be damaged or still downloading. A screenshot of it usually works.',
+    },
+  },
+  kinds: {
+    url: 'Link',
+    contact: 'Contact',
+    wifi: 'Wi-Fi network',
+    otpauth: 'Authenticator setup',
+    invalid: 'Invalid setup code',
+    migration: 'Google Authenticator export',
+    enrollment: 'Enrollment code',
+    text: 'Text',
+  },
+  result: {
+    title: 'Scan result',
+    none: 'No code to show',
+    noneWhy: 'Scan a code to see what is in it.',
+    failed: 'Could not read that code. Try again.',
+    notSaved: 'This scan could not be saved to History.',
+  },
+  verdicts: {
+    checking: 'Checking',
+    safe: 'Safe',
+    malicious: 'Malicious',
+    inappropriate: 'Inappropriate',
+    unknown: 'Unknown',
+  },
+  link: {
+    open: 'Open',
+    openFailed: 'No browser could open the link. Copy it instead.',
+    checkAgain: 'Check again',
+    inner: 'Link inside it, checked too',
+    innerDecides: 'This link passes you on to {{host}}. {{reason}}',
+    badges: {
+      unlisted: 'No known threats',
+      unverified: 'Could not verify',
+      unknown: 'Could not verify',
+      doubted: 'Be careful',
+    },
+    reasons: {
+      checking: 'Looking this link up on the threat list.',
+      unlisted: 'This site is not on the threat list. A very new scam may not be listed yet.',
+      safe: 'The threat list knows this site and has nothing against it.',
+      malicious: 'This site is on the threat list. Don’t enter passwords or card details there.',
+      inappropriate: 'This site is listed for its content, so Merlon does not open it.',
+      unverified: 'The threat list could not be reached. Check your connection.',
+      unknown:
+        'The server cannot vouch for this site. Its threat list may be empty or out of date.',
+      doubted: 'It is not on the threat list, but its address gives reason for doubt.',
+    },
+  },
+  warnings: {
+    lookAlike: {
+      title: 'Look-alike address',
+      sentence: 'It is made to look like {{imitated}}, but belongs to {{domain}}.',
+    },
+    inFront: {
+      title: 'Disguised address',
+      sentence: 'It puts {{imitated}} in front, but belongs to {{domain}}.',
+    },
+    borrowedName: {
+      title: 'Borrowed name',
+      sentence: 'It uses the name of {{imitated}}, but belongs to {{domain}}.',
+    },
+    mixedAlphabets: {
+      title: 'Mixed alphabets',
+      sentence: 'It mixes letters from alphabets that look alike, and is really {{domain}}.',
+    },
+    credentials: {
+      title: 'Misleading @ sign',
+      sentence: 'The code has a name before an @ sign, but the link goes to {{domain}}.',
+    },
+    ipAddress: {
+      title: 'Number for a name',
+      sentence: 'It goes to the IP address {{domain}}, which does not say who is behind it.',
+    },
+    shortener: {
+      title: 'Shortened link',
+      sentence: 'It goes through {{domain}}, which hides where it ends up.',
+    },
+    tooManyLinks: {
+      title: 'Too many links inside',
+      sentence: 'It carries more links than Merlon checks.',
+    },
+    ownSite: {
+      title: 'Not the site you know',
+      sentence: 'This is not {{imitated}}, where you have an account.',
+    },
+  },
+  contact: {
+    name: 'Name',
+    organisation: 'Organisation',
+    phone: 'Phone',
+    email: 'E-mail',
+    check: 'Only the details below are added.',
+    add: 'Add to contacts',
+    added: 'Added to contacts',
+    addFailed: 'The contact could not be added. Try again.',
+  },
+  wifi: {
+    ssid: 'Network name (SSID)',
+    security: 'Security',
+    password: 'Password',
+    copyPassword: 'Copy password',
+    howToJoin: 'Copy the password, then pick this network in your Wi-Fi settings and paste it.',
+    hidden: 'This network is hidden, so type its name in your Wi-Fi settings.',
+    securities: {
+      open: 'None (open network)',
+      WEP: 'WEP',
+      WPA: 'WPA/WPA2',
+      WPA3: 'WPA3',
+      EAP: 'Enterprise (EAP)',
+    },
+    weak: 'Others nearby can listen in on this network. After joining, run the Wi-Fi check.',
+  },
+  otpauth: {
+    message: 'This code sets up verification codes for an account.',
+    action: 'Add to Authenticator',
+    issuer: 'Issuer',
+    account: 'Account',
+  },
+  migration: {
+    message:
+      'This code holds accounts from Google Authenticator. You see them before any is added.',
+    action: 'Import accounts',
+  },
+  enrollment: {
+    message: 'This code enrolls the phone with an organisation. Nothing is sent until you agree.',
+    action: 'Review enrollment',
+  },
+  text: { message: 'This code is not a web link, so Merlon neither checks nor opens it.' },
+  secretGone: {
+    title: 'The secret is gone',
+    wifi: 'History does not keep Wi-Fi passwords. Scan the code again to copy it.',
+    other: 'History does not keep the secret part of a code. Scan it again to use it.',
+  },
+  history: {
+    title: 'Scan History',
+    search: 'Search scans',
+    when: '{{what}} · {{time}}',
+    cap: 'History keeps up to {{count}} scans on this phone, without their secrets.',
+    empty: 'No scans yet',
+    emptyWhy: 'The codes that you scan are listed here, without their passwords or secrets.',
+    noMatch: 'No scan matches',
+    noMatchWhy: 'Try part of a name, a link or a verdict.',
+    unreadable: 'History could not be read',
+    unreadableWhy: 'The phone’s storage did not answer.',
+    delete: 'Delete {{name}}',
+    deleted: 'Scan deleted',
+    undo: 'Undo',
+    clear: 'Clear all',
+    clearTitle: 'Clear Scan History?',
+    clearWhy_one: 'The scan is removed from this phone for good.',
+    clearWhy_other: 'All {{count}} scans are removed from this phone for good.',
+    changeFailed: 'History could not be changed. Try again.',
+  },
+} as const;
