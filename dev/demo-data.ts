@@ -36,6 +36,8 @@ export function loadDemoData(databaseUrl: string): Promise<void> {
 /** A code that one phone can enroll with at `server`, and leave again. */
 export async function issueDemoCode(databaseUrl: string, server: string): Promise<EnrollmentCode> {
   const terms = { server, org: 'Example Ltd', allowUnenroll: true, validDays: 1 };
-  const { code } = await withTransaction(databaseUrl, (db) => issueCode(db, terms, 'Demo phone'));
+  const { code } = await withTransaction(databaseUrl, (db) =>
+    issueCode(db, terms, { name: 'Demo phone' }),
+  );
   return code;
 }

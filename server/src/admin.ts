@@ -1,7 +1,10 @@
 import { Command } from 'commander';
 
+import { addDevicesCommands } from './cli/devices.command';
+import { addEnrollCommand } from './cli/enroll.command';
 import { addOsCommands } from './cli/os.command';
 import { reportFailure } from './cli/output';
+import { addStatusCommand } from './cli/status.command';
 import { addThreatsCommands } from './cli/threats.command';
 
 const program = new Command('admin')
@@ -10,7 +13,12 @@ const program = new Command('admin')
   .configureHelp({ showGlobalOptions: true })
   .showHelpAfterError('(add --help for usage)');
 
+addStatusCommand(program);
+addEnrollCommand(program);
+addDevicesCommands(program);
 addThreatsCommands(program);
 addOsCommands(program);
 
+// Whoever pipes a long table into `head` has seen enough.
+process.stdout.on('error', (error) => error.code === 'EPIPE' || reportFailure(error));
 program.parseAsync().catch(reportFailure);

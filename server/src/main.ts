@@ -1,4 +1,5 @@
 import closeWithGrace from 'close-with-grace';
+import { setInterval } from 'node:timers';
 
 import { reportFailure } from './cli/output';
 import { readConfig } from './config';

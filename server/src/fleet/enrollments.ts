@@ -3,6 +3,7 @@ import { hash, randomBytes } from 'node:crypto';
 
 import type { Database } from '../database/database';
 import { DAY_MS } from '../time';
+import type { Person } from './people';
 
 /** Tokens and device ids are long and random, so a fast hash protects them. */
 export function hashed(secret: string): string {
@@ -16,10 +17,9 @@ export interface EnrollmentTerms {
   validDays: number;
 }
 
-export interface IssuedCode {
+export interface IssuedCode extends Person {
   /** The id that administrators see. */
   id: number;
-  name: string | null;
   expiresAt: Date;
   code: EnrollmentCode;
 }
@@ -28,16 +28,16 @@ export interface IssuedCode {
 export async function issueCode(
   db: Database,
   { server, org, allowUnenroll, validDays }: EnrollmentTerms,
-  name: string | null,
+  { name, email }: Person,
 ): Promise<IssuedCode> {
   const token = randomBytes(24).toString('base64url');
   const expiresAt = new Date(Date.now() + validDays * DAY_MS);
   const { rows } = await db.query<{ id: number }>(
-    `INSERT INTO devices (org, name, token_hash, allow_unenroll, code_expires_at)
-     VALUES ($1, $2, $3, $4, $5) RETURNING id`,
-    [org, name, hashed(token), allowUnenroll, expiresAt],
+    `INSERT INTO devices (org, name, email, token_hash, allow_unenroll, code_expires_at)
+     VALUES ($1, $2, $3, $4, $5, $6) RETURNING id`,
+    [org, name, email, hashed(token), allowUnenroll, expiresAt],
   );
-  return { id: rows[0]!.id, name, expiresAt, code: { server, token, org } };
+  return { id: rows[0]!.id, name, email, expiresAt, code: { server, token, org } };
 }
 
 /** Binds the token to the first phone that presents it. That phone may ask again. */

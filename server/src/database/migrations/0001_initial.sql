@@ -38,6 +38,7 @@ CREATE TABLE devices (
   id integer PRIMARY KEY GENERATED ALWAYS AS IDENTITY,
   org text NOT NULL,
   name text,
+  email text,
   token_hash text COLLATE "C" NOT NULL UNIQUE,
   device_id_hash text COLLATE "C",
   allow_unenroll boolean NOT NULL,
