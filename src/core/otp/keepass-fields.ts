@@ -1,6 +1,8 @@
 import { toBase32 } from '@exodus/bytes/base32.js';
 import { utf8fromStringLoose } from '@exodus/bytes/utf8.js';
 
+import type { CustomField } from '@/core/kdbx/types';
+
 import { readBase64Secret, readHexSecret } from './secret';
 import { parseKeyOrSetupCode, toSetupUri } from './setup-uri';
 import {
@@ -79,27 +81,19 @@ function keePassToken(field: FieldOf, prefix: string, type: Token['type']): RawT
   return null;
 }
 
-export interface OtpField {
-  name: string;
-  value: string;
-  isSecret: boolean;
+export function plainField(name: string, value: string): CustomField {
+  return { name, value, isProtected: false };
 }
 
 /** HOTP stays out of `otp`, where KeePassXC would show a time-based code for it. */
-export function toOtpFields(token: Token): OtpField[] {
-  if (token.type !== 'hotp') return [{ name: 'otp', value: toSetupUri(token), isSecret: true }];
-  const settings = {
-    'HmacOtp-Counter': token.counter,
-    // KeePass defines no fields for these two, and knows only their defaults.
-    ...(token.digits !== TOKEN_DEFAULTS.digits && { 'HmacOtp-Length': token.digits }),
-    ...(token.algorithm !== TOKEN_DEFAULTS.algorithm && { 'HmacOtp-Algorithm': token.algorithm }),
-  };
+export function toOtpFields(token: Token): CustomField[] {
+  const { type, secret, algorithm, digits, counter } = token;
+  if (type !== 'hotp') return [{ name: 'otp', value: toSetupUri(token), isProtected: true }];
   return [
-    { name: 'HmacOtp-Secret-Base32', value: token.secret, isSecret: true },
-    ...Object.entries(settings).map(([name, value]) => ({
-      name,
-      value: String(value),
-      isSecret: false,
-    })),
+    { name: 'HmacOtp-Secret-Base32', value: secret, isProtected: true },
+    plainField('HmacOtp-Counter', `${counter}`),
+    // KeePass defines no fields for these two, and knows only their defaults.
+    ...(digits === TOKEN_DEFAULTS.digits ? [] : [plainField('HmacOtp-Length', `${digits}`)]),
+    ...(algorithm === TOKEN_DEFAULTS.algorithm ? [] : [plainField('HmacOtp-Algorithm', algorithm)]),
   ];
 }

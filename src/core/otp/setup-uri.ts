@@ -11,7 +11,11 @@ import {
 } from './token';
 import { percentDecode, readParameters } from './uri-parameters';
 
-const STEAM_ISSUER = 'Steam';
+export const STEAM_ISSUER = 'Steam';
+const ENCODER_TYPES = new Map([
+  ['steam', 'steam'],
+  ['none', 'totp'],
+]);
 const CODE_PARAMETERS = ['secret', 'algorithm', 'digits', 'period', 'counter', 'encoder'];
 
 /** Whether a text means to set up one account, usable or not. Such a text holds a secret. */
@@ -79,10 +83,13 @@ function parseOtpauth(rest: string): TokenReading {
 function tokenType(host: string, issuer: string, values: Map<string, string>): string | undefined {
   if (host !== 'totp') return host;
   const encoder = values.get('encoder')?.toLowerCase();
-  if (encoder) return encoder === 'steam' ? 'steam' : undefined;
-  // Valve's own codes say "Steam" in the issuer and nowhere else.
-  const digits = Number(values.get('digits') ?? STEAM_DIGITS);
-  return issuer.toLowerCase() === 'steam' && digits === STEAM_DIGITS ? 'steam' : host;
+  if (encoder) return ENCODER_TYPES.get(encoder);
+  return passesForSteam(issuer, Number(values.get('digits') ?? STEAM_DIGITS)) ? 'steam' : host;
+}
+
+/** Valve's own codes say "Steam" in the issuer and nowhere else. */
+function passesForSteam(issuer: string, digits: number): boolean {
+  return issuer.toLowerCase() === 'steam' && digits === STEAM_DIGITS;
 }
 
 /** Splits "Issuer:Account". An issuer that is stated apart wins, and may hold a colon itself. */
@@ -105,7 +112,8 @@ export function toSetupUri(token: Token): string {
     algorithm,
     digits,
     ...(type === 'hotp' ? { counter } : { period }),
-    ...(type === 'steam' ? { encoder: 'steam' } : {}),
+    ...(type === 'steam' && { encoder: 'steam' }),
+    ...(type === 'totp' && passesForSteam(issuer, digits) && { encoder: 'none' }),
   };
   const path = names.map(encodeURIComponent).join(':');
   const query = Object.entries(parameters)

@@ -37,13 +37,14 @@ async function runGcm(
   direction: 'encrypt' | 'decrypt',
   { key, nonce, data, associatedData }: GcmMessage,
 ): Promise<Uint8Array> {
-  const cipherKey = await crypto.subtle.importKey('raw', key.slice(), 'AES-GCM', false, [
+  const cipherKey = await crypto.subtle.importKey('raw', new Uint8Array(key), 'AES-GCM', false, [
     direction,
   ]);
   const parameters = {
     name: 'AES-GCM',
-    iv: nonce.slice(),
-    ...(associatedData && { additionalData: associatedData.slice() }),
+    iv: new Uint8Array(nonce),
+    ...(associatedData && { additionalData: new Uint8Array(associatedData) }),
   };
-  return new Uint8Array(await crypto.subtle[direction](parameters, cipherKey, data.slice()));
+  const result = await crypto.subtle[direction](parameters, cipherKey, new Uint8Array(data));
+  return new Uint8Array(result);
 }
