@@ -1,9 +1,12 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
-import { Screen } from '@/components/ui';
+import { AccountList } from '@/components/authenticator/account-list';
+import { AccountsGate } from '@/components/authenticator/accounts-gate';
 
-export default function Route(): ReactElement {
-  const { t } = useTranslation();
-  return <Screen title={t('tabs.authenticator')} />;
+export default function AuthenticatorRoute(): ReactElement {
+  return (
+    <AccountsGate>
+      <AccountList />
+    </AccountsGate>
+  );
 }

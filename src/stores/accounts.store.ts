@@ -43,11 +43,14 @@ interface AccountsState {
   book: AccountBook;
   /** The latest save was damaged, and the one before it is in use. */
   fellBack: boolean;
+  /** How many accounts were added one by one since launch. Each goes to the end of the list. */
+  additions: number;
 }
 
 /** Each change rejects, and changes nothing, when it cannot be saved. */
-interface AccountsActions {
-  load: () => Promise<void>;
+export interface AccountsActions {
+  /** Never rejects. Resolves with whether the accounts are open. */
+  load: () => Promise<boolean>;
   /** Sets aside a file that cannot be opened, and starts with no accounts. */
   startOver: () => Promise<void>;
   dismissFallBack: () => void;
@@ -101,10 +104,12 @@ export const accountsStore = perDevice((device) => {
     status: 'loading',
     book: EMPTY_BOOK,
     fellBack: false,
+    additions: 0,
     load: async () => {
       await turn.runExclusive(open);
       // What cannot be erased now stays in the trash until the next time.
       await erase((item) => daysLeftInTrash(item, device.clock.now()) <= 0).catch(() => undefined);
+      return get().status === 'ready';
     },
     startOver: () =>
       turn.runExclusive(async () => {
@@ -113,7 +118,10 @@ export const accountsStore = perDevice((device) => {
         await open();
       }),
     dismissFallBack: () => set({ fellBack: false }),
-    add: (token) => save((book) => addAccounts(book, [{ ...token, pinned: false }], arrival())),
+    add: async (token) => {
+      await save((book) => addAccounts(book, [{ ...token, pinned: false }], arrival()));
+      set(({ additions }) => ({ additions: additions + 1 }));
+    },
     merge: (chosen) => save((book) => mergeAccounts(book, chosen, arrival())),
     change: (id, changes) => save((book) => changeAccount(book, id, changes)),
     move: (id, move) => save((book) => moveAccount(book, id, move)),

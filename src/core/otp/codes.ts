@@ -18,13 +18,21 @@ export function codeFor({ type, secret, algorithm, digits }: Token, counter: num
   ).join('');
 }
 
-export function timeStep({ period }: Token, unixSeconds: number): number {
-  return Math.floor(unixSeconds / period);
+export function unixSeconds(milliseconds: number): number {
+  return Math.floor(milliseconds / 1000);
 }
 
-/** The code at a moment; for HOTP, the one that the stored counter gives. */
-export function codeAt(token: Token, unixSeconds: number): string {
-  return codeFor(token, token.type === 'hotp' ? token.counter : timeStep(token, unixSeconds));
+export function timeStep(period: number, seconds: number): number {
+  return Math.floor(seconds / period);
+}
+
+export function secondsLeft(period: number, seconds: number): number {
+  return period - (seconds % period);
+}
+
+/** The code at a Unix time in seconds; for HOTP, the one that the stored counter gives. */
+export function codeAt(token: Token, seconds: number): string {
+  return codeFor(token, token.type === 'hotp' ? token.counter : timeStep(token.period, seconds));
 }
 
 /** Groups of three, with no digit left alone at the end. Five characters stay together. */

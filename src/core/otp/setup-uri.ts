@@ -16,6 +16,7 @@ const ENCODER_TYPES = new Map([
   ['steam', 'steam'],
   ['none', 'totp'],
 ]);
+const TRANSFER_NAME_LENGTH = 48;
 const CODE_PARAMETERS = ['secret', 'algorithm', 'digits', 'period', 'counter', 'encoder'];
 
 /** Whether a text means to set up one account, usable or not. Such a text holds a secret. */
@@ -120,4 +121,10 @@ export function toSetupUri(token: Token): string {
     .map(([name, value]) => `${name}=${encodeURIComponent(value)}`)
     .join('&');
   return `otpauth://${type === 'hotp' ? 'hotp' : 'totp'}/${path}?${query}`;
+}
+
+/** For a QR code, which holds only so much: a very long name is cut, which changes no code. */
+export function toTransferUri(token: Token): string {
+  const cut = (name: string): string => [...name].slice(0, TRANSFER_NAME_LENGTH).join('');
+  return toSetupUri({ ...token, issuer: cut(token.issuer), label: cut(token.label) });
 }

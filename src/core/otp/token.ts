@@ -87,7 +87,10 @@ export function renamed(
     : { ...reading, name: rename(reading.name) };
 }
 
-function wholeNumber(value: string | number | null | undefined, absent: number): number | null {
+export function wholeNumber(
+  value: RawToken['period'],
+  absent: number | null = null,
+): number | null {
   const text = String(value ?? '').trim();
   if (!text) return absent;
   return /^\d+$/.test(text) && Number.isSafeInteger(Number(text)) ? Number(text) : null;

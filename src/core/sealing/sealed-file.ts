@@ -81,6 +81,10 @@ export class SealedFile<Value> {
     return this.queue.runExclusive(() => this.file.setAside());
   }
 
+  remove(): Promise<void> {
+    return this.queue.runExclusive(() => this.file.remove());
+  }
+
   private async seal(key: Uint8Array, value: Value): Promise<Uint8Array> {
     const associatedData = Uint8Array.of(this.format.version);
     const nonce = this.device.cryptography.randomBytes(NONCE_LENGTH);
