@@ -1,9 +1,10 @@
 import 'tsx/cjs';
 
 import type { ConfigContext, ExpoConfig } from 'expo/config';
-import { withPlugins } from 'expo/config-plugins';
+import { AndroidConfig, withPlugins } from 'expo/config-plugins';
 
 import { version } from './package.json';
+import { unusedPermissions } from './plugins/unused-permissions';
 import { withBackupRules } from './plugins/with-backup-rules';
 import { withCleartextHost } from './plugins/with-cleartext-host';
 import { withoutUnusedCapabilities } from './plugins/without-unused-capabilities';
@@ -18,6 +19,7 @@ export default function appConfig({ config }: ConfigContext): ExpoConfig {
 
   return withPlugins({ ...(config as ExpoConfig), version }, [
     withoutUnusedCapabilities,
+    [AndroidConfig.Permissions.withBlockedPermissions, unusedPermissions],
     // Only a plain request can be caught by a captive portal, and so reveal it.
     [withCleartextHost, { host: probeTargets.plain.host }],
     [withBackupRules, { folder: 'safe' }],
