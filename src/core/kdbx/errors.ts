@@ -32,3 +32,9 @@ export class SafeError extends Error {
     this.name = 'SafeError';
   }
 }
+
+/** For what every sound file has. */
+export function required<T>(value: T | null | undefined): T {
+  if (value === undefined || value === null) throw new SafeError('damaged');
+  return value;
+}

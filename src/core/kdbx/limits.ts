@@ -10,3 +10,7 @@ export const MAX_ARGON2_MEMORY_BYTES = 1024 * MIB;
 export const MAX_ARGON2_WORK_BYTES = 64 * 1024 * MIB;
 export const MAX_ARGON2_LANES = 128;
 export const MAX_AES_KDF_ROUNDS = 500_000_000;
+
+/** References past these stay as they are written. */
+export const MAX_REFERENCE_DEPTH = 10;
+export const MAX_REFERENCES_PER_VALUE = 100;

@@ -23,7 +23,8 @@ export interface EntryContent {
 
 export interface Attachment {
   name: string;
-  bytes: Uint8Array;
+  size: number;
+  read(): Uint8Array;
 }
 
 /** Values as they are stored: pass one through `Safe.resolve` to show or copy it. */

@@ -1,0 +1,89 @@
+import { utf8toString } from '@exodus/bytes/utf8.js';
+import { BinaryStream, ByteUtils, Consts, HashedBlockTransform, HmacBlockTransform } from 'kdbxweb';
+
+import type { Codecs } from '@/device/codecs';
+
+import { required, SafeError } from '../errors';
+import { MAX_CONTENT_BYTES } from '../limits';
+import type { Pacer } from '../pacer';
+import type { Origin } from '../xml/element';
+import { Keystream } from '../xml/keystream';
+import { sameBytes } from './bytes';
+import { applyCipher } from './cipher';
+import { type Envelope, newContext, uint32At } from './envelope';
+import { type FileKeys, signHeader } from './file-keys';
+
+export interface Plaintext {
+  xml: string;
+  origin: Origin;
+}
+
+export async function keysFit(envelope: Envelope, keys: FileKeys): Promise<boolean> {
+  const { header, headerBytes, headerHmac, payload } = envelope;
+  if (headerHmac) return sameBytes(headerHmac, await signHeader(headerBytes, keys));
+  // Decrypting KDBX 3 fails alike for a wrong key and a cut file. Its known first bytes tell which.
+  const start = required(header.streamStartBytes);
+  const expected = await applyCipher('encrypt', header, keys.cipherKey, start);
+  return sameBytes(expected.slice(0, start.byteLength), payload.subarray(0, start.byteLength));
+}
+
+/** The keys are known to fit, so any failure is the file's. */
+export async function decrypt(
+  envelope: Envelope,
+  keys: FileKeys,
+  codecs: Codecs,
+  pacer: Pacer,
+): Promise<Plaintext> {
+  try {
+    const { header } = envelope;
+    const stored = new Uint8Array(await decryptPayload(envelope, keys, pacer));
+    const isGzip = header.compression === Consts.CompressionAlgorithm.GZip;
+    const content = isGzip ? await inflate(stored, codecs, MAX_CONTENT_BYTES) : stored;
+
+    const isKdbx3 = header.versionMajor < 4;
+    const context = newContext();
+    const stream = new BinaryStream(ByteUtils.arrayToBuffer(content));
+    if (!isKdbx3) header.readInnerHeader(stream, context);
+    const { binaries } = context.kdbx;
+    await binaries.computeHashes();
+    await pacer.pauseIfDue();
+    return {
+      xml: decodeXml(content.subarray(stream.pos), codecs),
+      origin: { keystream: await Keystream.of(header), binaries, isKdbx3 },
+    };
+  } catch (error) {
+    throw error instanceof SafeError ? error : new SafeError('damaged');
+  }
+}
+
+export async function inflate(
+  gzip: Uint8Array,
+  codecs: Codecs,
+  maxBytes: number,
+): Promise<Uint8Array> {
+  try {
+    return await codecs.gunzip(gzip, maxBytes);
+  } catch {
+    const statedSize = uint32At(gzip, gzip.length - 4) ?? 0;
+    throw new SafeError(statedSize > maxBytes ? 'tooLarge' : 'damaged');
+  }
+}
+
+async function decryptPayload(
+  { header, payload }: Envelope,
+  { cipherKey, hmacKey }: FileKeys,
+  pacer: Pacer,
+): Promise<ArrayBuffer> {
+  if (header.versionMajor >= 4) {
+    const encrypted = await HmacBlockTransform.decrypt(ByteUtils.arrayToBuffer(payload), hmacKey);
+    return applyCipher('decrypt', header, cipherKey, encrypted, pacer);
+  }
+  const blocks = await applyCipher('decrypt', header, cipherKey, payload, pacer);
+  return HashedBlockTransform.decrypt(blocks.slice(required(header.streamStartBytes).byteLength));
+}
+
+/** The fast decoder replaces bad bytes, which a save would make permanent. The strict one throws. */
+function decodeXml(bytes: Uint8Array, codecs: Codecs): string {
+  const text = codecs.decodeUtf8(bytes);
+  return text.includes('\uFFFD') ? utf8toString(bytes) : text;
+}

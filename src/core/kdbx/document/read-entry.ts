@@ -1,0 +1,99 @@
+import { fromBase64, toBase64 } from '@exodus/bytes/base64.js';
+import { utf8toStringLoose } from '@exodus/bytes/utf8.js';
+import { type KdbxBinary, ProtectedValue } from 'kdbxweb';
+
+import type { Attachment, EntryVersion } from '../types';
+import {
+  binaryOf,
+  child,
+  childrenNamed,
+  childText,
+  isTrue,
+  textOf,
+  type XmlElement,
+} from '../xml/element';
+import type { StoredField } from '../xml/entry-text';
+import { PackedEntry } from '../xml/parse';
+import { reveal } from '../xml/secret';
+import { modifiedAt, property, timeOf, timesProperty } from './properties';
+
+export const STANDARD_FIELDS = new Map([
+  ['Title', 'title'],
+  ['UserName', 'username'],
+  ['Password', 'password'],
+  ['URL', 'url'],
+  ['Notes', 'notes'],
+] as const) as ReadonlyMap<string, 'title' | 'username' | 'password' | 'url' | 'notes'>;
+
+export function readField(string: XmlElement): StoredField {
+  const value = child(string, 'Value');
+  return { name: childText(string, 'Key'), value: value?.secret ?? textOf(value) };
+}
+
+export function storedFields(entry: XmlElement): StoredField[] {
+  if (entry instanceof PackedEntry) return entry.source.fields();
+  return childrenNamed(entry, 'String').map(readField);
+}
+
+export const isProtected = ({ value }: StoredField): boolean => typeof value !== 'string';
+
+export function fieldText({ value }: StoredField): string {
+  return typeof value === 'string' ? value : utf8toStringLoose(reveal(value));
+}
+
+/** Fields that are not `wanted` are never unmasked, and read as empty or absent. */
+export function readContent(
+  entry: XmlElement,
+  wanted: (field: StoredField) => boolean = () => true,
+): Omit<EntryVersion, 'attachments'> {
+  const content: Omit<EntryVersion, 'attachments'> = {
+    title: '',
+    username: '',
+    password: '',
+    url: '',
+    notes: '',
+    fields: [],
+    tags: splitTags(property(entry, 'Tags')),
+    expiresAt: isTrue(timesProperty(entry, 'Expires')) ? timeOf(entry, 'ExpiryTime') : null,
+    modifiedAt: modifiedAt(entry),
+  };
+  storedFields(entry).forEach((field) => {
+    if (!wanted(field)) return;
+    const { name } = field;
+    const standard = STANDARD_FIELDS.get(name);
+    if (standard) content[standard] = fieldText(field);
+    else content.fields.push({ name, value: fieldText(field), isProtected: isProtected(field) });
+  });
+  return content;
+}
+
+export function readVersion(entry: XmlElement): EntryVersion {
+  return { ...readContent(entry), attachments: attachmentsOf(entry) };
+}
+
+export function splitTags(stored: string): string[] {
+  if (stored === '') return [];
+  const tags = stored.split(/[;,]/).map((tag) => tag.trim());
+  return [...new Set(tags.filter(Boolean))];
+}
+
+/** `identity` is the same wherever the bytes are. */
+export function attachmentsOf(entry: XmlElement): (Attachment & { identity: string })[] {
+  if (entry instanceof PackedEntry && !entry.source.hasAttachments()) return [];
+  return childrenNamed(entry, 'Binary').map((attachment) => {
+    const name = childText(attachment, 'Key');
+    const stored = child(attachment, 'Value');
+    if (!stored?.ref) {
+      const bytes = inlineBytes(stored);
+      return { name, size: bytes.length, identity: toBase64(bytes), read: () => bytes };
+    }
+    const { hash, value } = binaryOf(stored.ref);
+    const read = (): Uint8Array =>
+      value instanceof ProtectedValue ? value.getBinary() : new Uint8Array(value.slice(0));
+    return { name, size: value.byteLength, identity: hash, read };
+  });
+}
+
+export function inlineBytes(value: XmlElement | undefined): Uint8Array {
+  return value?.secret ? reveal(value.secret) : fromBase64(textOf(value).replace(/\s/g, ''));
+}
