@@ -6,6 +6,7 @@ import { startWifiLab } from '../../dev/wifi-lab/lab';
 import { createCameraFile } from './camera';
 import { checkScreen } from './check-screen';
 import { findChromium } from './chromium';
+import { realServer } from './real-server';
 
 const LOOPBACK = /^(localhost|127\.0\.0\.1|\[::1\])$/;
 
@@ -39,6 +40,8 @@ export const test = base.extend({
     },
     { scope: 'worker' },
   ],
+
+  server: realServer,
 
   /** This test's own stand-in backend. */
   async backend({ browserName: _browserName }, provide) {

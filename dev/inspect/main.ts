@@ -1,0 +1,12 @@
+import { Command } from 'commander';
+
+import { imageCommand } from './image';
+import { linksCommand } from './links';
+import { payloadCommand } from './payload';
+
+void new Command('inspect')
+  .description('Runs the app’s own readers on files, and prints one JSON line for each input.')
+  .addCommand(payloadCommand)
+  .addCommand(imageCommand)
+  .addCommand(linksCommand)
+  .parseAsync();
