@@ -22,6 +22,8 @@ async function serve(): Promise<void> {
 
   closeWithGrace({ delay: SHUTDOWN_GRACE_MS }, async ({ signal, err }) => {
     app.log[err ? 'fatal' : 'info']({ signal, err }, 'Stopping.');
+    // Fastify closes only the connections that are idle now; busy ones would be kept alive.
+    setInterval(() => app.server.closeIdleConnections(), 100).unref();
     await app.close();
     await db.close();
   });

@@ -6,7 +6,7 @@ import type { Database } from '../database/database';
 import { decidingEntry } from './entry';
 import { listState } from './list-age';
 import { findMatches, lookUpHosts } from './look-up';
-import { targetOf } from './target';
+import { listedHost, targetOf } from './target';
 
 const TTL_SECONDS = 3600;
 
@@ -18,7 +18,7 @@ export function createUrlChecker(
 
   return async (url) => {
     const { host } = url;
-    const { hostEntries, hasPathEntries, listAgeDays } = await lookUp(host);
+    const { hostEntries, hasPathEntries, listAgeDays } = await lookUp(listedHost(host));
     const entry = decidingEntry(
       hasPathEntries ? await findMatches(db, targetOf(url)) : hostEntries,
     );

@@ -7,25 +7,30 @@ export interface Rejection {
   reason: string;
 }
 
-const COMMENT = /^(?:!|\[adblock).*|(?:^|\s)(?:#|;|\/\/).*/is;
+const COMMENT_LINE = /^[\s"]*(?:[#;!]|\/\/|\[adblock)/i;
+const TRAILING_COMMENT = /\s(?:[#;]|\/\/).*/s;
+/** What a spreadsheet puts around a single column. */
+const CELL_PADDING = /^[\s,"]+|(?<![\s,;"])[\s,;"]+$/g;
 /** The machine's own names, with which every hosts file starts. */
 const LOCAL_NAME = /^(?:localhost(?:\.localdomain)?|local|broadcasthost|ip6-\w+|0\.0\.0\.0)$/i;
-/** What a spreadsheet puts around a single column. */
-const CELL_PADDING = /^[\s,;"]+|(?<![\s,;"])[\s,;"]+$/g;
 const AD_BLOCK_RULE = /^\|\|([^/^*]+)\^$/;
 const SCHEME = /^[a-z][a-z\d+.-]*:\/\//i;
 const IP_RANGE = /^(?:[\d.]+|[\da-f]*:[\da-f:]*)\/\d{1,3}$/i;
+/** A URL parser would find a host in a row number, an email address or "site.test##.advert". */
+const NOT_MEANT_AS_HOST = /^[\d.]+$|^[^/]*[@#]/;
 const HOST = /^(?:[\w-]+(?:\.[\w-]+)*|\[.+\])$/;
 const NOT_AN_ADDRESS = { reason: 'not a host or an http(s) URL' };
 
 /** What one line of a list names: nothing for a comment, several hosts for a hosts-file line. */
 export function readListLine(line: string): (Target | Rejection)[] {
-  const content = line.replace(CELL_PADDING, '').replace(COMMENT, '').trimEnd();
+  if (COMMENT_LINE.test(line)) return [];
+  const content = line.replace(TRAILING_COMMENT, '').replace(CELL_PADDING, '');
   if (!content) return [];
 
-  const [first = '', ...names] = content.split(/\s+/);
-  if (names.length === 0) return [readTarget(first)];
-  if (!isIP(first)) return [{ reason: 'more than one value on the line' }];
+  const gap = content.search(/\s|"[,;]|[,;]"/);
+  if (gap < 0) return [readTarget(content)];
+  if (!isIP(content.slice(0, gap))) return [{ reason: 'more than one value on the line' }];
+  const names = content.slice(gap).replace(/#.*/s, '').trim().split(/\s+/);
   return names.filter((name) => !LOCAL_NAME.test(name)).map(readTarget);
 }
 
@@ -39,8 +44,7 @@ export function readTarget(written: string): Target | Rejection {
   if (IP_RANGE.test(text)) return { reason: 'IP ranges are not supported' };
 
   const hasScheme = SCHEME.test(text);
-  // A URL parser would read a row number as an IP address, and an e-mail address as its domain.
-  if (!hasScheme && /^[\d.]+$|^[^/]*@/.test(text) && !isIP(text)) return NOT_AN_ADDRESS;
+  if (!hasScheme && NOT_MEANT_AS_HOST.test(text) && !isIP(text)) return NOT_AN_ADDRESS;
   const url = canonicalUrl(hasScheme ? text : `http://${isIPv6(text) ? `[${text}]` : text}`);
   if (!url || !HOST.test(url.host)) return NOT_AN_ADDRESS;
 

@@ -54,7 +54,8 @@ export async function findMatches(
     name: 'find-matches',
     text: `SELECT host, path, query, verdict, category, list_id AS "listId", name AS list
            FROM threats JOIN threat_lists ON id = list_id
-           WHERE host = ANY($1) AND path = ANY($2) AND string_to_array(query, '&') <@ $3`,
+           WHERE host = ANY($1) AND path = ANY($2) AND string_to_array(query, '&') <@ $3
+           ORDER BY length(host), path, query, list_id`,
     values: [hostAndParents(address.host), pathAndParents(address.path), pairsOf(address.query)],
   });
   return rows.filter((entry) => entry.verdict !== 'safe' || staysWithin(entry, address));

@@ -16,7 +16,17 @@ export const MAX_SEGMENTS = 64;
 export function targetOf(url: CanonicalUrl): Target {
   const query = url.query && normalQuery(url.query);
   const path = `/${url.path.split('/').filter(Boolean).map(normalSegment).join('/')}`;
-  return { host: url.host, path: path === '/' && !query ? '' : path, query };
+  return { host: listedHost(url.host), path: path === '/' && !query ? '' : path, query };
+}
+
+/** An IPv4 address written as IPv6, such as "[::ffff:c000:201]", reaches the same machine. */
+export function listedHost(host: string): string {
+  const halves = /^\[::ffff:(\w+):(\w+)\]$/.exec(host)?.slice(1);
+  if (!halves) return host;
+  return halves
+    .map((half) => parseInt(half, 16))
+    .flatMap((half) => [half >> 8, half & 0xff])
+    .join('.');
 }
 
 function normalQuery(query: string): string {
