@@ -1,15 +1,17 @@
 /** Why a file cannot be opened, whatever the password. */
-export type FileFault =
-  | 'notKdbx'
-  | 'damaged'
-  | 'keePass1'
-  | 'unsupportedVersion'
-  | 'twofish'
-  | 'unsupportedCipher'
-  | 'unsupportedKdf'
-  | 'oldArgon2'
-  | 'kdfTooCostly'
-  | 'tooLarge';
+export const FILE_FAULTS = [
+  'notKdbx',
+  'damaged',
+  'keePass1',
+  'unsupportedVersion',
+  'twofish',
+  'unsupportedCipher',
+  'unsupportedKdf',
+  'oldArgon2',
+  'kdfTooCostly',
+  'tooLarge',
+] as const;
+export type FileFault = (typeof FILE_FAULTS)[number];
 
 export type SafeErrorCode =
   | FileFault

@@ -5,7 +5,7 @@ import { DocumentSafe } from './document-safe';
 import { indexDocument } from './document/contents';
 import { randomUuid } from './document/properties';
 import { newDocument } from './document/templates';
-import { type FileFault, SafeError } from './errors';
+import { FILE_FAULTS, type FileFault, SafeError } from './errors';
 import { createSafeKey, unlock } from './safe-key';
 import type { KdbxDevice, OpenedSafe, ProgressListener, SafeCredentials } from './types';
 
@@ -42,7 +42,8 @@ export async function findFileFault(file: Uint8Array): Promise<FileFault | null>
     await readEnvelope(file);
     return null;
   } catch (error) {
-    if (error instanceof SafeError) return error.code as FileFault;
-    throw error;
+    const fault = FILE_FAULTS.find((code) => error instanceof SafeError && error.code === code);
+    if (!fault) throw error;
+    return fault;
   }
 }

@@ -2,6 +2,7 @@ import { fromBase64, toBase64 } from '@exodus/bytes/base64.js';
 import { utf8toStringLoose } from '@exodus/bytes/utf8.js';
 import { type KdbxBinary, ProtectedValue } from 'kdbxweb';
 
+import { STANDARD_FIELDS } from '../standard-fields';
 import type { Attachment, EntryVersion } from '../types';
 import {
   binaryOf,
@@ -16,14 +17,6 @@ import type { StoredField } from '../xml/entry-text';
 import { PackedEntry } from '../xml/parse';
 import { reveal } from '../xml/secret';
 import { modifiedAt, property, timeOf, timesProperty } from './properties';
-
-export const STANDARD_FIELDS = new Map([
-  ['Title', 'title'],
-  ['UserName', 'username'],
-  ['Password', 'password'],
-  ['URL', 'url'],
-  ['Notes', 'notes'],
-] as const) as ReadonlyMap<string, 'title' | 'username' | 'password' | 'url' | 'notes'>;
 
 export function readField(string: XmlElement): StoredField {
   const value = child(string, 'Value');

@@ -2,8 +2,9 @@ import { fromBase64url, toBase64url } from '@exodus/bytes/base64.js';
 import { fromHex, toHex } from '@exodus/bytes/hex.js';
 
 import { MAX_REFERENCE_DEPTH, MAX_REFERENCES_PER_VALUE } from '../limits';
+import { STANDARD_FIELDS } from '../standard-fields';
 import { type Contents, isEntry, type Item } from './contents';
-import { fieldText, STANDARD_FIELDS, storedFields } from './read-entry';
+import { fieldText, storedFields } from './read-entry';
 
 const REFERENCE = /\{REF:([TUPANI])@([TUPANIO]):([^{}]+)\}/gi;
 const FIELD_CODES: Record<string, string> = {

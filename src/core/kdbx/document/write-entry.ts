@@ -1,6 +1,7 @@
 import { utf8fromString, utf8fromStringLoose } from '@exodus/bytes/utf8.js';
 
 import { SafeError } from '../errors';
+import { STANDARD_FIELDS } from '../standard-fields';
 import type { CustomField, EntryContent } from '../types';
 import {
   child,
@@ -25,7 +26,6 @@ import {
   readContent,
   readField,
   splitTags,
-  STANDARD_FIELDS,
   storedFields,
 } from './read-entry';
 
