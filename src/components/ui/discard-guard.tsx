@@ -5,23 +5,37 @@ import { useTranslation } from 'react-i18next';
 
 import { ConfirmSheet } from './confirm-sheet';
 
-/**
- * Asks before the screen is left, by any means, while it holds unsaved text. After a save, leave
- * from an effect, once `unsaved` has rendered as false.
- */
-export function DiscardGuard({ unsaved }: { unsaved: boolean }): ReactElement {
+interface DiscardSheetProps {
+  visible: boolean;
+  onClose: () => void;
+  onConfirm: () => void;
+}
+
+export function DiscardSheet(props: DiscardSheetProps): ReactElement {
   const { t } = useTranslation();
-  const navigation = useNavigation();
-  const [leaving, setLeaving] = useState<NavigationAction | null>(null);
-  usePreventRemove(unsaved, ({ data }) => setLeaving(data.action));
   return (
     <ConfirmSheet
-      visible={leaving !== null}
       destructive
       title={t('discard.title')}
       message={t('discard.message')}
       confirmLabel={t('discard.confirm')}
       cancelLabel={t('discard.cancel')}
+      {...props}
+    />
+  );
+}
+
+/**
+ * Asks before the screen is left, by any means, while it holds unsaved text. After a save, leave
+ * from an effect, once `unsaved` has rendered as false.
+ */
+export function DiscardGuard({ unsaved }: { unsaved: boolean }): ReactElement {
+  const navigation = useNavigation();
+  const [leaving, setLeaving] = useState<NavigationAction | null>(null);
+  usePreventRemove(unsaved, ({ data }) => setLeaving(data.action));
+  return (
+    <DiscardSheet
+      visible={leaving !== null}
       onClose={() => setLeaving(null)}
       onConfirm={() => {
         setLeaving(null);

@@ -5,7 +5,7 @@ export { Button, IconButton } from './button';
 export { Card, CARD_SURFACE } from './card';
 export { ConfirmSheet } from './confirm-sheet';
 export { Detail } from './detail';
-export { DiscardGuard } from './discard-guard';
+export { DiscardGuard, DiscardSheet } from './discard-guard';
 export { Field, FieldError } from './field';
 export { FormField } from './form-field';
 export { Icon, type IconName } from './icon';
