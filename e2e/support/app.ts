@@ -88,6 +88,16 @@ export const test = base.extend({
       press: (name) => page.getByRole('button', { name, exact: true }).click(),
       field: (name) => page.getByRole('textbox', { name, exact: true }),
       text: (text) => page.getByText(text, { exact: true }).filter({ visible: true }),
+      /** Answers the picker that `press` opens. */
+      async pickFile(press, name, bytes, mimeType = 'application/octet-stream') {
+        const [chooser] = await Promise.all([page.waitForEvent('filechooser'), press()]);
+        await chooser.setFiles({ name, mimeType, buffer: Buffer.from(bytes) });
+      },
+      /** The file that `press` hands to the share sheet. */
+      async sharedFile(press) {
+        const [download] = await Promise.all([page.waitForEvent('download'), press()]);
+        return { name: download.suggestedFilename(), path: await download.path() };
+      },
       /** Holds a real QR picture before the camera. Null takes it away. */
       showToCamera: cameraFile.show,
       checkScreen: (name) => checkScreen(page, name),
