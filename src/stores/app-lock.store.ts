@@ -4,7 +4,6 @@ import { createStore } from 'zustand';
 import type { Keychain } from '@/device/keychain';
 import type { AppPresence } from '@/device/lifecycle';
 import type { Preferences } from '@/device/preferences';
-import type { OwnerProof } from '@/device/screen-lock';
 
 import { perDevice } from './per-device';
 import { savedValue } from './saved-value';
@@ -22,7 +21,7 @@ interface AppLockState {
 interface AppLockActions {
   unlock: (reason: string) => Promise<void>;
   /** Changes nothing unless the owner confirms. Rejects when the choice cannot be stored. */
-  setEnabled: (enabled: boolean, reason: string) => Promise<OwnerProof>;
+  setEnabled: (enabled: boolean, reason: string) => Promise<void>;
   /** Turns the lock off and lets the user in, once the phone has no passcode left to ask for. */
   acceptPasscodeRemoval: () => void;
 }
@@ -98,10 +97,9 @@ export const appLockStore = perDevice(({ clock, keychain, lifecycle, screenLock 
 
       async setEnabled(enabled, reason) {
         const proof = await screenLock.confirmOwner(reason);
-        if (proof === 'refused' || (proof === 'noPasscode' && enabled)) return proof;
+        if (proof === 'refused' || (proof === 'noPasscode' && enabled)) return;
         await saved.update(() => enabled);
         set(enabled ? { enabled } : { enabled, status: 'open', promptDue: false });
-        return 'confirmed';
       },
 
       acceptPasscodeRemoval() {

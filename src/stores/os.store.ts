@@ -33,6 +33,8 @@ interface OsActions {
   announceUpdate: () => Promise<void>;
 }
 
+export type OsStore = OsStoreState & OsActions;
+
 export const osStore = perDevice((device) => {
   const { clock, notifications, system } = device;
   const saved = savedValue(device.preferences, {
@@ -42,7 +44,7 @@ export const osStore = perDevice((device) => {
     initial: NEVER_CHECKED,
   });
 
-  return createStore<OsStoreState & OsActions>()((set, get) => {
+  return createStore<OsStore>()((set, get) => {
     const judge = (answer: FeedAnswer): void => set(osStatusOf(system.osVersion(), answer));
     // Storage that fails costs only an earlier request to the feed.
     const loaded = saved.read().then(judge, () => undefined);

@@ -3,23 +3,14 @@ import { z } from 'zod';
 import { createStore } from 'zustand';
 
 import { checkWifi } from '@/core/wifi/check-wifi';
-import { wifiVerdictSchema } from '@/core/wifi/findings';
 import type { ProbeStep } from '@/core/wifi/observe';
+import { type WifiCheck, wifiCheckSchema } from '@/core/wifi/record';
 
 import { perDevice } from './per-device';
 import { savedValue } from './saved-value';
 import { sharedRun } from './shared-run';
 
 const HISTORY_LENGTH = 50;
-
-const wifiCheckSchema = wifiVerdictSchema.extend({
-  id: z.string(),
-  ranAt: z.number(),
-  ssid: z.string().nullable(),
-  /** The phone's address on that network, which tells networks apart when they show no name. */
-  address: z.string().nullable(),
-});
-export type WifiCheck = z.infer<typeof wifiCheckSchema>;
 
 interface WifiState {
   /** Newest first. */

@@ -1,9 +1,9 @@
 import type { Device } from '@/device/device';
 import type { Connection } from '@/device/network';
 
-import type { WifiVerdict } from './findings';
-import { judgeConnection, judgeObservations, looksLikeSameNetwork, verdictOf } from './judge';
+import { judgeConnection, judgeObservations, verdictOf } from './judge';
 import { observe, type ObserveOptions } from './observe';
+import { looksLikeSameNetwork, type WifiVerdict } from './record';
 
 /** Tests the connection that the phone was on a moment ago for signs of interception. */
 export async function checkWifi(

@@ -1,6 +1,6 @@
 import type { Connection } from '@/device/network';
 
-import type { Finding, WifiVerdict } from './findings';
+import type { Finding, WifiVerdict } from './record';
 import type { HostOutcome, Observations } from './observe';
 
 export function verdictOf(result: WifiVerdict['result'], code: Finding['code']): WifiVerdict {
@@ -14,15 +14,6 @@ export function judgeConnection({ kind, vpn }: Connection): WifiVerdict | null {
   // A VPN can hide what kind of network carries it.
   if (vpn) return verdictOf('failed', 'vpn');
   return kind === 'wifi' ? null : verdictOf('not_wifi', 'otherNetwork');
-}
-
-type NetworkMarks = Pick<Connection, 'ssid' | 'address'>;
-
-/** A mark that the system withheld on either occasion tells nothing. */
-export function looksLikeSameNetwork(one: NetworkMarks, other: NetworkMarks): boolean {
-  return (['ssid', 'address'] as const).every(
-    (mark) => one[mark] === null || other[mark] === null || one[mark] === other[mark],
-  );
 }
 
 /** The first rule that matches wins. */

@@ -25,7 +25,6 @@ export const os = {
     kept: 'This is the last known status. Check your connection and try again.',
     none: 'Check your connection and try again, or look in the system settings.',
   },
-  howTo: 'How to update',
   steps: {
     ios: 'In Settings, go back to the first page, then choose General and Software Update.',
     android: 'In Settings, choose System and Software update. The names vary by maker.',

@@ -1,14 +1,11 @@
 export const more = {
-  activity: 'Activity',
-  history: 'Scan History',
-  historyHint: 'Codes that you scanned',
-  wifiHint: 'Test the network that you are on',
-  osHint: 'Installed and latest version',
-  managed: 'Managed Mode',
-  managedHint: 'Report this phone’s health to your organisation',
-  app: 'App',
-  settingsHint: 'App lock, auto-lock and clipboard',
-  aboutHint: 'Version, and what leaves this phone',
+  sections: { phone: 'This phone', app: 'The app' },
+  history: { title: 'Scan History', hint: 'Codes that you scanned' },
+  wifi: { title: 'Wi-Fi Check', hint: 'Test the network you are on' },
+  os: { title: 'OS Update', hint: 'Installed and latest version' },
+  managed: { title: 'Managed Mode', hint: 'Reports to your organisation' },
+  settings: { title: 'Settings', hint: 'App lock, timers and alerts' },
+  about: { title: 'About', hint: 'What leaves this phone' },
 } as const;
 
 export const settings = {
@@ -26,7 +23,8 @@ export const settings = {
 export const appLock = {
   title: 'App lock',
   hint: 'Ask for this phone’s passcode, face or fingerprint to open Merlon. Also blocks screenshots.',
-  needsPasscode: 'App lock uses this phone’s passcode. Set one in the system settings first.',
+  needsPasscode:
+    'This phone has no passcode, and app lock needs one. Set it in the system settings.',
   reasons: { unlock: 'Unlock Merlon', enable: 'Turn on app lock', disable: 'Turn off app lock' },
   locked: {
     title: 'Merlon is locked',

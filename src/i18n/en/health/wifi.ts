@@ -2,7 +2,8 @@ export const wifi = {
   title: 'Wi-Fi Check',
   run: 'Run',
   unnamed: 'Wi-Fi network',
-  networkAndTime: '{{network}} · {{time}}',
+  networkAndTime: '{{ssid}} · {{time}}',
+  checkedAt: 'Checked {{time}}',
   connection: {
     wifi: 'Connected now',
     vpn: 'Connected through a VPN',
@@ -45,6 +46,7 @@ export const wifi = {
     not_wifi: { label: 'Not on Wi-Fi', message: 'Join a Wi-Fi network, then run the check again.' },
     failed: { label: 'Failed', message: 'The check could not tell whether this network is safe.' },
   },
+  hostSeparator: ' and ',
   findingsTitle: 'Findings',
   findings: {
     offline: { title: 'No connection', detail: 'This phone was not connected to any network.' },
@@ -81,29 +83,30 @@ export const wifi = {
     pinMismatch: {
       title: 'Unexpected certificate',
       detail:
-        'The certificate shown for {{host}} is not from that site’s own issuer. Someone may be reading your encrypted traffic. Leave this network, and remove any profile or certificate that it had you install.',
+        'A certificate from the wrong issuer was shown for {{hosts}}. Someone may be reading your encrypted traffic. Leave this network, and remove any profile or certificate that it had you install.',
     },
     diverted: {
       title: 'A secure request was diverted',
       detail:
-        'The request to {{host}} ended on another site or without encryption. Leave this network.',
+        'The request to {{hosts}} ended on another site or without encryption. Leave this network.',
     },
     handshakeFailed: {
       title: 'No secure connection',
       detail:
-        'Unencrypted traffic works, but {{host}} failed twice. That points to an untrusted certificate or weakened encryption. If this phone’s date and time are right, leave this network.',
+        'Unencrypted traffic works, but {{hosts}} failed twice. That points to an untrusted certificate or weakened encryption. If this phone’s date and time are right, leave this network.',
     },
     refused: {
-      title: 'A site could not be reached',
-      detail: '{{host}} may be blocked here, or the network may have no internet. Try again later.',
+      title: 'Could not connect',
+      detail:
+        '{{hosts}} may be blocked here, or the network may have no internet. Try again later.',
     },
     timedOut: {
-      title: 'A site did not answer',
-      detail: '{{host}} was silent for 10 seconds. Move closer to the router and try again.',
+      title: 'Timed out',
+      detail: '{{hosts}} gave no answer in 10 seconds. Move closer to the router and try again.',
     },
     verified: {
-      title: 'Genuine certificate',
-      detail: '{{host}} matched a key built into Merlon.',
+      title: 'Genuine certificates',
+      detail: '{{hosts}} matched the keys built into Merlon.',
     },
     pinningProved: {
       title: 'The check itself works',
@@ -121,6 +124,7 @@ export const wifi = {
   },
   history: {
     title: 'History',
+    earlier: 'Earlier check',
     clear: 'Clear history',
     clearTitle: 'Clear the Wi-Fi history?',
     clearMessage: 'Every earlier result and network name is removed from this phone.',

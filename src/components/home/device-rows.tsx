@@ -1,0 +1,57 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { OS_LOOKS } from '@/components/os/os-looks';
+import { Row } from '@/components/ui';
+import { RESULT_LOOKS } from '@/components/wifi/result-looks';
+import { useCheckCaption } from '@/hooks/use-check-caption';
+import { useDeviceStore } from '@/hooks/use-device';
+import { useOsStatus } from '@/hooks/use-os-status';
+import { wifiStore } from '@/stores/wifi.store';
+
+export function SystemRow(): ReactElement {
+  const { t } = useTranslation('health');
+  const { state, words } = useOsStatus();
+  return (
+    <Row
+      icon="phone-portrait-outline"
+      title={t('home.system')}
+      subtitle={t('os.version', { os: words.os, version: words.installed })}
+      badge={{ label: t(`os.states.${state}.label`), ...OS_LOOKS[state] }}
+      onPress={() => router.navigate('/os-update')}
+    />
+  );
+}
+
+export function WifiRow(): ReactElement {
+  const { t } = useTranslation('health');
+  const captionOf = useCheckCaption();
+  const check = useDeviceStore(wifiStore, (state) => state.checks[0]);
+  const running = useDeviceStore(wifiStore, (state) => state.stepsDone !== null);
+  const result = check && {
+    label: t(`wifi.results.${check.result}.label`),
+    ...RESULT_LOOKS[check.result],
+  };
+  return (
+    <Row
+      icon="wifi"
+      title={t('home.wifi')}
+      subtitle={check ? captionOf(check) : t('wifi.notChecked.label')}
+      badge={running ? { label: t('wifi.running.label'), icon: 'sync', tone: 'info' } : result}
+      onPress={() => router.navigate('/wifi')}
+    />
+  );
+}
+
+export function ManagedRow(): ReactElement {
+  const { t } = useTranslation('health', { keyPrefix: 'home' });
+  return (
+    <Row
+      icon="business-outline"
+      title={t('managed')}
+      subtitle={t('notEnrolled')}
+      onPress={() => router.navigate('/managed')}
+    />
+  );
+}

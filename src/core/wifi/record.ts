@@ -1,0 +1,59 @@
+import { wifiResultSchema } from '@merlon/protocol/managed';
+import { z } from 'zod';
+
+import type { Connection } from '@/device/network';
+
+const findingSchema = z.object({
+  code: z.enum([
+    'offline',
+    'cellular',
+    'otherNetwork',
+    'vpn',
+    'networkChanged',
+    'captivePortal',
+    'noPortal',
+    'pinsExpired',
+    'pinMismatch',
+    'diverted',
+    'handshakeFailed',
+    'refused',
+    'timedOut',
+    'verified',
+    'pinningProved',
+    'pinningUnproved',
+  ]),
+  host: z.string().optional(),
+});
+export type Finding = z.infer<typeof findingSchema>;
+
+export const wifiCheckSchema = z.object({
+  id: z.string(),
+  ranAt: z.number(),
+  ssid: z.string().nullable(),
+  /** The phone's address on that network, which tells networks apart when they show no name. */
+  address: z.string().nullable(),
+  result: wifiResultSchema,
+  findings: z.array(findingSchema),
+});
+export type WifiCheck = z.infer<typeof wifiCheckSchema>;
+export type WifiVerdict = Pick<WifiCheck, 'result' | 'findings'>;
+
+type NetworkMarks = Pick<Connection, 'ssid' | 'address'>;
+
+/** A mark that the system withheld on either occasion tells nothing. */
+export function looksLikeSameNetwork(one: NetworkMarks, other: NetworkMarks): boolean {
+  return (['ssid', 'address'] as const).every(
+    (mark) => one[mark] === null || other[mark] === null || one[mark] === other[mark],
+  );
+}
+
+/** Whether the check ran on the connection that the phone has now. */
+export function ranOn(check: WifiCheck, connection: Connection): boolean {
+  if (check.result === 'not_wifi') return connection.kind !== 'wifi';
+  return connection.kind === 'wifi' && looksLikeSameNetwork(check, connection);
+}
+
+/** A verdict must not pass for one about the next network. A failure vouches for none. */
+export function stillStands(check: WifiCheck, connection: Connection): boolean {
+  return check.result === 'failed' || ranOn(check, connection);
+}
