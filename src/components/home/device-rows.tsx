@@ -5,7 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { OS_LOOKS } from '@/components/os/os-looks';
 import { Row } from '@/components/ui';
 import { RESULT_LOOKS } from '@/components/wifi/result-looks';
-import { useCheckCaption } from '@/hooks/use-check-caption';
+import type { WifiCheck } from '@/core/wifi/record';
+import { useTimeAgo } from '@/hooks/use-dates';
 import { useDeviceStore } from '@/hooks/use-device';
 import { useOsStatus } from '@/hooks/use-os-status';
 import { wifiStore } from '@/stores/wifi.store';
@@ -26,7 +27,9 @@ export function SystemRow(): ReactElement {
 
 export function WifiRow(): ReactElement {
   const { t } = useTranslation('health');
-  const captionOf = useCheckCaption();
+  const ago = useTimeAgo();
+  const captionOf = ({ ssid, ranAt }: WifiCheck): string =>
+    t(ssid ? 'wifi.networkAndTime' : 'wifi.checkedAt', { ssid, time: ago(ranAt) });
   const check = useDeviceStore(wifiStore, (state) => state.checks[0]);
   const running = useDeviceStore(wifiStore, (state) => state.stepsDone !== null);
   const result = check && {

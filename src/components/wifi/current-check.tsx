@@ -4,8 +4,8 @@ import { View } from 'react-native';
 
 import { Notice, Section, StatusCard } from '@/components/ui';
 import { stillStands } from '@/core/wifi/record';
-import { useCheckCaption } from '@/hooks/use-check-caption';
 import { useConnection } from '@/hooks/use-connection';
+import { useTimeAgo } from '@/hooks/use-dates';
 import { useDeviceStore } from '@/hooks/use-device';
 import { wifiStore } from '@/stores/wifi.store';
 
@@ -17,7 +17,7 @@ import { RESULT_LOOKS } from './result-looks';
 /** Everything above the history: the network, and the running or last check of it. */
 export function CurrentCheck(): ReactElement {
   const { t } = useTranslation('health', { keyPrefix: 'wifi' });
-  const captionOf = useCheckCaption();
+  const ago = useTimeAgo();
   const [connection, readAgain] = useConnection();
   const { checks, stepsDone, problem } = useDeviceStore(wifiStore, (state) => state);
   const [last] = checks;
@@ -36,7 +36,7 @@ export function CurrentCheck(): ReactElement {
           <StatusCard
             {...RESULT_LOOKS[check.result]}
             title={t(`results.${check.result}.label`)}
-            badge={captionOf(check)}
+            badge={t('checkedAt', { time: ago(check.ranAt) })}
             message={t(`results.${check.result}.message`)}
           />
           <Findings {...check} />
