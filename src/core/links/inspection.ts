@@ -1,7 +1,7 @@
 import type { CanonicalUrl } from '@merlon/protocol/canonical-url';
 
 import { type HostParts, splitHost } from './host';
-import { imitationFinder } from './imitation';
+import { type ImitationFinder, imitationFinder } from './imitation';
 import { MAX_LINKS, withInnerLinks } from './inner-links';
 import { BRAND_DOMAINS, ORDINARY_NAMES, SHORTENERS } from './known-sites';
 import { mixesAlphabets } from './skeleton';
@@ -25,7 +25,7 @@ export interface Inspection {
 const DISTINCTIVE_LENGTH = 8;
 
 const imitatedBrand = imitationFinder(BRAND_DOMAINS, (name) => !ORDINARY_NAMES.has(name));
-const ownSiteFinders = new WeakMap<readonly string[], ReturnType<typeof imitationFinder>>();
+const ownSiteFinders = new WeakMap<readonly string[], ImitationFinder>();
 
 export function inspectLink(link: CanonicalUrl, ownDomains: readonly string[]): Inspection {
   const found = withInnerLinks(link);

@@ -10,7 +10,8 @@ const ALPHABETS = [/[a-z]/, /[\u0370-\u03ff]/, /[\u0400-\u052f]/, /[\u0530-\u058
  * accents. Names that read the same have the same skeleton: "rn" and "m", "0" and "o".
  */
 export function skeleton(labels: string): string {
-  return fold(rectifyConfusion(fold(unicodeHost(labels))));
+  // The table pairs "l" with a capital "I", which a host has already lost.
+  return fold(rectifyConfusion(fold(unicodeHost(labels)))).replace(/i/g, 'l');
 }
 
 /** Whether one word mixes Latin, Greek, Cyrillic or Armenian, whose letters pass for each other. */

@@ -1,9 +1,6 @@
 import { TextDecoder } from '@exodus/bytes/encoding.js';
 
-// Accented Latin-1 letters are often valid Shift-JIS too, but come out as lone or rare characters
-// among ASCII ones. Japanese has kana, or characters whose first byte is no letter in Latin-1.
-const KANA = /[\u3041-\u30ff]|[\uff66-\uff9f]{3}/;
-const KANJI_PAIR = /[\u4e00-\u9fff]{2}/;
+const JAPANESE = /[\u3041-\u30ff]|[\u4e00-\u9fff]{2}|[\uff66-\uff9f]{3}/;
 
 /** Bytes in their declared character set or, failing that, in UTF-8, Shift-JIS or Latin-1. */
 export function decodeText(bytes: Uint8Array, declared?: string): string {
@@ -15,10 +12,10 @@ export function decodeText(bytes: Uint8Array, declared?: string): string {
   );
 }
 
+/** Latin-1 letters are often valid Shift-JIS too, so Japanese needs a byte that is no such letter. */
 function asJapanese(bytes: Uint8Array): string | null {
   const text = strictly('shift_jis', bytes) ?? '';
-  const hasCommonKanji = KANJI_PAIR.test(text) && bytes.some((byte) => byte > 0x87 && byte < 0xa0);
-  return KANA.test(text) || hasCommonKanji ? text : null;
+  return JAPANESE.test(text) && bytes.some((byte) => byte >= 0x80 && byte < 0xc0) ? text : null;
 }
 
 function strictly(characterSet: string, bytes: Uint8Array): string | null {

@@ -1,59 +1,66 @@
-/** A character as written, or percent-encoded any number of times, as inside a link. */
-const anyForm = (characters: string): string => {
+/** One of these characters, as written or percent-encoded any number of times, as inside a link. */
+function anyForm(characters: string): string {
   const codes = [...characters].map((character) => character.charCodeAt(0).toString(16));
   return `(?:[${characters.replace('\\', '\\\\')}]|%(?:25)*(?:${codes.join('|')}))`;
-};
+}
+
+function anyOf(...patterns: string[]): RegExp {
+  return new RegExp(patterns.join('|'), 'i');
+}
 
 const COLON = `\\\\?${anyForm(':')}`;
-const SLASHES = `${anyForm('/\\')}{2,4}`;
+const SLASH = anyForm('/\\');
+const QUOTE = anyForm('"\'');
 const SECRET_NAME =
-  'secret|token|pass(?:word|wort|wd|phrase|code)|pwd|psk|(?:private|preshared|api)[ _-]?key';
+  '(?:secret|token|pass(?:word|wort|wd|phrase|code)|pwd|psk|(?:private|preshared|api)[ _-]?key)';
 
-const SECRET_CODE = new RegExp(
-  `(?:otpauth(?:-migration)?|phonefactor|motp)${COLON}(?!\\d)|steam${COLON}${SLASHES}|wifi ?${COLON}(?!\\d+/)`,
-  'i',
+/** The start of a setup, Wi-Fi or enrollment code. A host and its port are not one. */
+const SECRET_CODE = anyOf(
+  `(?:otpauth(?:-migration)?|phonefactor|motp|wi-?fi ?)${COLON}(?!\\d+/)`,
+  `steam${COLON}${SLASH}`,
+  `${QUOTE}token${QUOTE}`,
 );
-// What gives a secret away when the start of its code is missing or mistyped.
-const SECRET_LABEL = new RegExp(
-  [
-    `(?:${SECRET_NAME})(?:${anyForm('"\'\\ ')}|[\\s”’]|&quot;){0,8}${anyForm(':=')}`,
-    '["“]token["”]',
-    'offline/?\\?data=',
-    '(?:^|[;:])\\s?P:',
-    'PRIVATE KEY-----',
-  ].join('|'),
-  'i',
-);
-const SECRET_PARAMETER = new RegExp(`((?:${SECRET_NAME})${anyForm('=')})[^&#]+`, 'gi');
-const ENROLLMENT_TOKEN = new RegExp(`${anyForm('"')}token${anyForm('"')}`, 'i');
-const BARE_OTP_SECRET =
-  /^\s*(?:[A-Z2-7]{16,}|(?=.*\d)(?:[A-Za-z2-7]{4}[ -]?){4,}[A-Za-z2-7]*)=*\s*$/;
 
-const CREDENTIALS = /(:\\?[/\\]{2,4}|https?:[/\\]?)[^/\\?#]*@/gi;
-const ENCODED_CREDENTIALS = /(%(?:25)*2F%(?:25)*2F|%3A\/\/)(?:(?!%2F)[^/?#&])*(?:%(?:25)*40|@)/gi;
-// `name:password@host` where no parser would accept it: no scheme, or a slash in the password.
-const MALFORMED_CREDENTIALS =
-  /(^|[\s/])(?!mailto:|sips?:|xmpp:|matmsg:|e-?mail:)[^\s/:]*:(?![/\\])\S*@/gi;
+/** What gives a secret away in free text, or when the start of its code is missing or mistyped. */
+const SECRET_LABEL = anyOf(
+  `${SECRET_NAME}(?:${anyForm('"\'\\ ')}|[\\s”’]|&quot;){0,8}${anyForm(':="')}`,
+  '\\{(?=[^{]*"server")',
+  'offline/?\\?data=',
+  '(?:^|[;:])\\s?P:',
+  'PRIVATE KEY-----',
+);
+
+const SECRET_PARAMETER = new RegExp(`(${SECRET_NAME}${anyForm('=')})[^&#]+`, 'gi');
+/** Base32 alone: in capitals, or in any case and in groups if a digit shows that it is no word. */
+const BARE_OTP_SECRET = /^(?:[A-Z2-7]{16,}|(?=.*\d)(?:[A-Za-z2-7]{4}[ -]?){4,}[A-Za-z2-7]{0,3})=*$/;
+
+const SCHEME_END = `(?:${COLON}${SLASH}{2,4}|https?${COLON}${SLASH}?)`;
+const CREDENTIALS = `(?:[^/\\\\?#]*@|(?:(?!%2F)[^/?#&])*${anyForm('@')})`;
+const INNER_CREDENTIALS = new RegExp(`(${SCHEME_END})${CREDENTIALS}`, 'gi');
+const BEFORE_CREDENTIALS = anyOf(
+  `${SCHEME_END}(?=${CREDENTIALS})`,
+  // Where no parser would accept them: no scheme, a slash in the password, or no @ sign.
+  '(?:^|[\\s/])(?!mailto:|sips?:|xmpp:|matmsg:|e-?mail:)(?=[^\\s/:]*:(?![/\\\\])\\S*@)',
+  '//(?=[\\w.%+-]+:(?!\\d*(?:[/?#\\s]|$)))',
+);
 
 /** Any text, less whatever may be a secret. Where one starts, nothing after it is trusted. */
 export function textWithoutSecrets(text: string): string {
-  if (BARE_OTP_SECRET.test(text)) return '';
-  const anonymous = withoutCredentials(text).replace(MALFORMED_CREDENTIALS, '$1');
-  return upTo(SECRET_LABEL, upTo(SECRET_CODE, anonymous));
+  if (BARE_OTP_SECRET.test(text.trim())) return '';
+  // Each sign is looked for in the whole text, since cutting at one could hide another.
+  return [SECRET_CODE, SECRET_LABEL, BEFORE_CREDENTIALS]
+    .map((marker) => upTo(marker, text))
+    .reduce((shortest, kept) => (kept.length < shortest.length ? kept : shortest));
 }
 
 /** A canonical link, less any setup, Wi-Fi or enrollment code and any credentials that it carries. */
 export function linkWithoutCodes(href: string): string {
-  return upTo(ENROLLMENT_TOKEN, upTo(SECRET_CODE, withoutCredentials(href)));
+  return upTo(SECRET_CODE, href.replace(INNER_CREDENTIALS, '$1'));
 }
 
 /** The same, and with parameters such as `token` and `password` left empty. */
 export function linkWithoutSecrets(href: string): string {
   return linkWithoutCodes(href).replace(SECRET_PARAMETER, '$1');
-}
-
-function withoutCredentials(text: string): string {
-  return text.replace(CREDENTIALS, '$1').replace(ENCODED_CREDENTIALS, '$1');
 }
 
 function upTo(marker: RegExp, text: string): string {
