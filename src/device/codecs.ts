@@ -5,4 +5,6 @@ export interface Codecs {
   gunzip(bytes: Uint8Array, maxBytes: number): Promise<Uint8Array>;
   /** Keeps a byte order mark, and turns malformed bytes into U+FFFD. */
   decodeUtf8(bytes: Uint8Array): string;
+  /** One character for each byte. */
+  decodeLatin1(bytes: Uint8Array): string;
 }

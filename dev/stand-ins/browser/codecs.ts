@@ -1,3 +1,5 @@
+import { latin1toString } from '@exodus/bytes/single-byte.js';
+
 import type { Codecs } from '@/device/codecs';
 
 async function convert(bytes: Uint8Array, ...steps: GenericTransformStream[]): Promise<Uint8Array> {
@@ -22,4 +24,5 @@ export const browserCodecs: Codecs = {
   gunzip: (bytes, maxBytes) =>
     convert(bytes, new DecompressionStream('gzip'), refusePast(maxBytes)),
   decodeUtf8: (bytes) => new TextDecoder('utf-8', { ignoreBOM: true }).decode(bytes),
+  decodeLatin1: latin1toString,
 };
