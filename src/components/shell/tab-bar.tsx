@@ -41,7 +41,13 @@ function Tab({ tab: { name, icon, raised }, selected, onPress }: TabProps): Reac
         ) : (
           <Icon name={icon} size={22} tone={tone} />
         )}
-        <Text variant="caption" tone={tone} numberOfLines={1} maxFontSizeMultiplier={1.15}>
+        <Text
+          variant="caption"
+          tone={tone}
+          numberOfLines={1}
+          maxFontSizeMultiplier={1.15}
+          className="shrink-0"
+        >
           {t(`tabs.${name}`)}
         </Text>
       </Touchable>

@@ -50,7 +50,7 @@ export function Text({
 }: TextProps): ReactElement {
   return (
     <NativeText
-      className={`${VARIANTS[variant]} ${TONES[tone]} ${className}`}
+      className={`min-w-0 ${VARIANTS[variant]} ${TONES[tone]} ${className}`}
       style={[VARIANT_STYLES[variant], style]}
       {...rest}
     />
