@@ -56,3 +56,17 @@ test('removing the passcode lets the user in, with a notice', async ({ app, page
   await app.press('Continue');
   await expect(page.getByRole('switch', { name: 'App lock' })).not.toBeChecked();
 });
+
+test('a half-filled form takes no keys under the lock, and is there after it', async ({
+  app,
+  page,
+}) => {
+  await openWithLock(app, page);
+  await page.goto('/accounts/new');
+  await app.field('Label').fill('sam@example.com');
+  await leaveAndReturn(app);
+  await expectOnlyTheLock(page);
+  await page.keyboard.type('stray');
+  await unlock(app);
+  await expect(app.field('Label')).toHaveValue('sam@example.com');
+});

@@ -101,3 +101,39 @@ test('the background task notifies once of each new version', async ({ app, page
     { title: 'Update your phone', body: 'iOS 26.3 is available. You have 26.2.' },
   ]);
 });
+
+test('the version that an administrator sets reaches Home', async ({ app, page, server }) => {
+  await app.open('/', { serverUrl: server.url, phone: UP_TO_DATE });
+  await expect(card(page, /^System/)).toContainText('Unknown');
+  await server.admin('os', 'set', 'ios', '26.2.1');
+  await app.press('Check again');
+  await expect(card(page, /^System/)).toContainText('Update available');
+});
+
+test('Home counts accounts, and asks for a backup and for recovery', async ({ app, page }) => {
+  await app.open('/accounts/new', { phone: UP_TO_DATE });
+  await app.field('Label').fill('sam@example.com');
+  await app.field('Secret').fill('JBSWY3DPEHPK3PXP');
+  await app.press('Save');
+  await app.tab('Home');
+  await expect(app.button('1 Account')).toBeVisible();
+  await expect(card(page, /things to do/)).toContainText('Back up your accounts');
+
+  await app.phone.loseKeychain();
+  await page.reload();
+  await expect(card(page, /things to do/)).toContainText('Recover your accounts');
+  await expect(app.button('– Accounts')).toBeVisible();
+});
+
+test('Home shows the enrollment, and a report that was refused', async ({ app, page, backend }) => {
+  await app.showToCamera(JSON.stringify({ ...backend.enrollmentCode, org: 'Example Ltd' }));
+  await app.open('/managed/enroll', { phone: UP_TO_DATE });
+  await app.press('Agree and enroll');
+  await expect.poll(() => backend.reports.length).toBe(1);
+
+  backend.configure({ reportFailure: 401 });
+  await page.goto('/');
+  await expect(card(page, /^Managed mode/)).toContainText(/Example Ltd.*Report failed/);
+  await expect(app.text('Contact your IT department')).toBeVisible();
+  await app.checkScreen('home-managed');
+});

@@ -1,6 +1,7 @@
 import { type Advice, adviceFor } from '@/core/home/advice';
 import type { Device } from '@/device/device';
 import { accountsStore, selectBackupState, selectNeedsRecovery } from '@/stores/accounts.store';
+import { managedStore } from '@/stores/managed.store';
 import { osStore } from '@/stores/os.store';
 import { safeStore } from '@/stores/safe.store';
 import { wifiStore } from '@/stores/wifi.store';
@@ -20,13 +21,14 @@ export function useAdvice(): Advice[] | null {
   const passcodeSet = usePasscodeSet();
   const wifiChecks = useDeviceStore(wifiStore, (state) => state.checks);
   const os = useDeviceStore(osStore, (state) => state);
-  const accountsLoading = useDeviceStore(accountsStore, ({ status }) => status === 'loading');
+  const accounts = useDeviceStore(accountsStore, (state) => state.status);
   const accountsNeedRecovery = useDeviceStore(accountsStore, selectNeedsRecovery);
   const backup = useDeviceStore(accountsStore, selectBackupState);
   const safe = useDeviceStore(safeStore, (state) => state.status);
+  const managed = useDeviceStore(managedStore, (state) => state);
 
   if (!keptResults || !connection || passcodeSet === null) return null;
-  if (accountsLoading || safe === 'loading') return null;
+  if ([accounts, safe, managed.status].includes('loading')) return null;
   return adviceFor({
     now: clock.now(),
     connection,
@@ -36,6 +38,6 @@ export function useAdvice(): Advice[] | null {
     accountsNeedRecovery,
     backup,
     safeUnreadable: safe === 'unreadable',
-    reportRefused: false,
+    reportRefused: managed.enrollment !== null && managed.report.state === 'failed',
   });
 }

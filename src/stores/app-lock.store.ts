@@ -35,7 +35,7 @@ function inKeychain(keychain: Keychain): Preferences {
   };
 }
 
-export const appLockStore = perDevice(({ clock, keychain, lifecycle, screenLock }) => {
+export const appLockStore = perDevice(({ clock, keychain, lifecycle, screenLock, system }) => {
   const saved = savedValue(inKeychain(keychain), {
     key: 'app-lock',
     version: 1,
@@ -47,11 +47,12 @@ export const appLockStore = perDevice(({ clock, keychain, lifecycle, screenLock 
   const grantPass = (): void => void (onReturn = { passUntil: clock.uptime() + ERRAND_MS });
 
   return createStore<AppLockState & AppLockActions>()((set, get) => {
-    // Android reports "background" under the app's own pickers and prompts too.
     function leave(): void {
-      if (!lifecycle.systemUiOpen()) onReturn = 'ask';
+      // Android reports "background" under the app's own pickers and prompts too.
+      const onErrand = system.platform === 'android' && lifecycle.systemUiOpen();
+      if (!onErrand) onReturn = 'ask';
       else if (get().status === 'open') grantPass();
-      set({ status: 'locked' });
+      set({ status: 'locked', promptDue: false });
     }
 
     function arrive(): void {
@@ -93,6 +94,8 @@ export const appLockStore = perDevice(({ clock, keychain, lifecycle, screenLock 
         // Opening out of sight would leave the app open to whoever picks the phone up later.
         if (lifecycle.presence() === 'background') grantPass();
         else set({ status: 'open' });
+        // It may have been unreadable at launch.
+        set({ enabled: await saved.read().catch(() => true) });
       },
 
       async setEnabled(enabled, reason) {

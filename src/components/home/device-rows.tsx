@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { REPORT_LOOKS } from '@/components/managed/enrolled-status';
 import { OS_LOOKS } from '@/components/os/os-looks';
 import { Row } from '@/components/ui';
 import { RESULT_LOOKS } from '@/components/wifi/result-looks';
@@ -9,6 +10,7 @@ import type { WifiCheck } from '@/core/wifi/record';
 import { useTimeAgo } from '@/hooks/use-dates';
 import { useDeviceStore } from '@/hooks/use-device';
 import { useOsStatus } from '@/hooks/use-os-status';
+import { managedStore } from '@/stores/managed.store';
 import { wifiStore } from '@/stores/wifi.store';
 
 export function SystemRow(): ReactElement {
@@ -48,12 +50,23 @@ export function WifiRow(): ReactElement {
 }
 
 export function ManagedRow(): ReactElement {
-  const { t } = useTranslation('health', { keyPrefix: 'home' });
+  const { t } = useTranslation(['health', 'managed', 'common']);
+  const { status, enrollment, report } = useDeviceStore(managedStore, (state) => state);
+  const subtitles = {
+    loading: t('common:loading'),
+    unavailable: t('managed:unavailable.title'),
+    ready: enrollment
+      ? t('home.enrolledWith', { org: enrollment.org })
+      : t('managed:notEnrolled.title'),
+  };
+  const badge = { label: t(`managed:report.${report.state}.badge`), ...REPORT_LOOKS[report.state] };
   return (
     <Row
       icon="business-outline"
-      title={t('managed')}
-      subtitle={t('notEnrolled')}
+      title={t('home.managed')}
+      subtitle={subtitles[status]}
+      lines={2}
+      badge={enrollment ? badge : undefined}
       onPress={() => router.navigate('/managed')}
     />
   );

@@ -2,29 +2,23 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button, Notice, SwitchRow } from '@/components/ui';
-import type { Device } from '@/device/device';
-import type { PermissionState } from '@/device/permission';
 import { useChangeSettings } from '@/hooks/use-change-settings';
 import { useDevice, useDeviceStore } from '@/hooks/use-device';
-import { usePhoneFact } from '@/hooks/use-phone-fact';
+import { usePermission } from '@/hooks/use-permission';
 import { settingsStore } from '@/stores/settings.store';
-
-const readPermission = ({ notifications }: Device): Promise<PermissionState> =>
-  notifications.permission.state();
 
 export function UpdateAlertsSwitch(): ReactElement {
   const { t } = useTranslation(['health', 'common']);
   const { notifications, system } = useDevice();
   const wanted = useDeviceStore(settingsStore, (state) => state.notifyOfUpdates);
   const changeSettings = useChangeSettings();
-  const [permission, readAgain] = usePhoneFact(readPermission);
+  const permission = usePermission(notifications.permission);
+  const granted = permission.state === 'granted';
   const [refused, setRefused] = useState(false);
 
   async function choose(notifyOfUpdates: boolean): Promise<void> {
     changeSettings({ notifyOfUpdates });
-    if (!notifyOfUpdates) return;
-    setRefused((await notifications.permission.request()) !== 'granted');
-    readAgain();
+    if (notifyOfUpdates) setRefused((await permission.request()) !== 'granted');
   }
 
   return (
@@ -33,10 +27,10 @@ export function UpdateAlertsSwitch(): ReactElement {
         icon="notifications-outline"
         title={t('os.notify.title')}
         subtitle={t('os.notify.hint')}
-        value={wanted && permission === 'granted'}
+        value={wanted && granted}
         onChange={choose}
       />
-      {refused && permission !== 'granted' && (
+      {refused && !granted && (
         <Notice tone="caution" message={t('os.notify.refused')}>
           <Button
             variant="quiet"

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Notice, Section, StatusCard } from '@/components/ui';
-import { stillStands } from '@/core/wifi/record';
+import { checkToShow } from '@/core/wifi/record';
 import { useConnection } from '@/hooks/use-connection';
 import { useTimeAgo } from '@/hooks/use-dates';
 import { useDeviceStore } from '@/hooks/use-device';
@@ -20,8 +20,7 @@ export function CurrentCheck(): ReactElement {
   const ago = useTimeAgo();
   const [connection, readAgain] = useConnection();
   const { checks, stepsDone, problem } = useDeviceStore(wifiStore, (state) => state);
-  const [last] = checks;
-  const check = last && connection && stillStands(last, connection) ? last : null;
+  const check = connection && checkToShow(checks, connection);
 
   return (
     <View className="gap-3 pb-2">
@@ -42,7 +41,7 @@ export function CurrentCheck(): ReactElement {
           <Findings {...check} />
         </>
       )}
-      {last && <Section title={t('history.title')} />}
+      {checks.length > 0 && <Section title={t('history.title')} />}
     </View>
   );
 }

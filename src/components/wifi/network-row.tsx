@@ -2,14 +2,9 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ConfirmSheet, Row } from '@/components/ui';
-import type { Device } from '@/device/device';
 import type { Connection } from '@/device/network';
-import type { PermissionState } from '@/device/permission';
 import { useDevice } from '@/hooks/use-device';
-import { usePhoneFact } from '@/hooks/use-phone-fact';
-
-const readPermission = ({ network }: Device): Promise<PermissionState> =>
-  network.locationPermission.state();
+import { usePermission } from '@/hooks/use-permission';
 
 interface NetworkRowProps {
   connection: Connection;
@@ -20,16 +15,15 @@ interface NetworkRowProps {
 export function NetworkRow({ connection, onPermissionAnswered }: NetworkRowProps): ReactElement {
   const { t } = useTranslation(['health', 'common']);
   const { network, system } = useDevice();
-  const [permission, readAgain] = usePhoneFact(readPermission);
+  const location = usePermission(network.locationPermission);
   const [explaining, setExplaining] = useState(false);
   const { kind, ssid, vpn } = connection;
   const subtitle = t(`wifi.connection.${vpn ? 'vpn' : kind}`);
-  const mayAsk = permission === 'undetermined' || permission === 'denied';
+  const mayAsk = location.state === 'undetermined' || location.state === 'denied';
 
   async function allowName(): Promise<void> {
     setExplaining(false);
-    await (mayAsk ? network.locationPermission.request() : system.openAppSettings());
-    readAgain();
+    await (mayAsk ? location.request() : system.openAppSettings());
     onPermissionAnswered();
   }
 

@@ -53,7 +53,11 @@ export function ranOn(check: WifiCheck, connection: Connection): boolean {
   return connection.kind === 'wifi' && looksLikeSameNetwork(check, connection);
 }
 
-/** A verdict must not pass for one about the next network. A failure vouches for none. */
-export function stillStands(check: WifiCheck, connection: Connection): boolean {
-  return check.result === 'failed' || ranOn(check, connection);
+/**
+ * The check to show beside this connection, from a list with the newest first. A verdict never
+ * carries over to another network; a failure may, as it vouches for none.
+ */
+export function checkToShow(checks: WifiCheck[], connection: Connection): WifiCheck | undefined {
+  const [last] = checks;
+  return last?.result === 'failed' ? last : checks.find((check) => ranOn(check, connection));
 }

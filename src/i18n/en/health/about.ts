@@ -26,7 +26,8 @@ export const about = {
     },
     probes: {
       title: 'The Wi-Fi check',
-      detail: 'When you run it, empty requests go to {{first}}, {{second}} and {{plain}}.',
+      detail:
+        'When you run it or refresh Home, empty requests go to {{first}}, {{second}} and {{plain}}.',
     },
     reports: {
       title: 'Health reports, if you enroll',

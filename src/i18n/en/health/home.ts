@@ -18,7 +18,7 @@ export const home = {
   advice: {
     leaveWifi: {
       title: 'Do not trust this Wi-Fi',
-      message: 'The last check found signs of interference.',
+      message: 'The check found signs of interference.',
     },
     recoverAccounts: {
       title: 'Recover your accounts',
@@ -31,7 +31,7 @@ export const home = {
     },
     updateOs: { title: 'Update your phone', message: os.states.update.message },
     askAdministrator: {
-      title: 'Contact your IT team',
+      title: 'Contact your IT department',
       message: 'Your organisation’s server refused this phone’s report.',
     },
     backUp: {
@@ -70,6 +70,5 @@ export const home = {
   system: 'System',
   wifi: 'Wi-Fi',
   managed: 'Managed mode',
-  notEnrolled: 'Not enrolled',
-  reportStates: { ok: 'Enrolled', pending: 'Report pending', failed: 'Report refused' },
+  enrolledWith: 'Enrolled with {{org}}',
 } as const;

@@ -10,14 +10,13 @@ export const introduction = {
         'Merlon checks the link in a QR code for known threats and disguises before it opens.',
     },
     keep: {
-      title: 'Codes and passwords, kept here',
+      title: 'Keep codes and passwords',
       message:
-        'An authenticator and a KeePass-compatible safe, encrypted on this phone. You need no account, and can bring your own from another app.',
+        'An authenticator and a KeePass safe, encrypted on this phone. Bring yours from another app.',
     },
     watch: {
-      title: 'Know how your phone is doing',
-      message:
-        'Test public Wi-Fi for interception, and hear when a system update is out. Home shows the one thing most worth doing.',
+      title: 'Look after your phone',
+      message: 'Test public Wi-Fi for interception, and hear when a system update is out.',
     },
   },
 } as const;

@@ -22,7 +22,7 @@ export const settings = {
 
 export const appLock = {
   title: 'App lock',
-  hint: 'Ask for this phone’s passcode, face or fingerprint to open Merlon. Also blocks screenshots.',
+  hint: 'Uses this phone’s passcode, and blocks screenshots',
   needsPasscode:
     'This phone has no passcode, and app lock needs one. Set it in the system settings.',
   reasons: { unlock: 'Unlock Merlon', enable: 'Turn on app lock', disable: 'Turn off app lock' },
