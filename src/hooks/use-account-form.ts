@@ -1,6 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useMutation } from '@tanstack/react-query';
-import { router } from 'expo-router';
 import { useEffect, useState } from 'react';
 import { type Control, useForm } from 'react-hook-form';
 
@@ -8,7 +7,7 @@ import { type AccountFields, accountFormSchema, toAccountFields } from '@/core/o
 import { findDuplicate } from '@/core/otp/account-list';
 import type { Token } from '@/core/otp/token';
 
-import { useAccountActions, useAccountBook } from './use-accounts';
+import { returnToAccounts, useAccountActions, useAccountBook } from './use-accounts';
 
 export type AccountControl = Control<AccountFields, unknown, Token>;
 
@@ -36,8 +35,14 @@ export function useAccountForm(original?: Token, storedId?: string): AccountForm
   });
 
   useEffect(() => {
-    if (status === 'success') router.dismissTo('/authenticator');
+    if (status === 'success') returnToAccounts();
   }, [status]);
+
+  function saveUnlessDuplicate(token: Token): void {
+    if (status === 'pending' || status === 'success') return;
+    if (findDuplicate(accounts, token, storedId)) setDuplicate(token);
+    else save(token);
+  }
 
   // A service shows its setup code once, so a scanned account is as precious as a typed one.
   const isScanned = original !== undefined && !storedId;
@@ -45,10 +50,7 @@ export function useAccountForm(original?: Token, storedId?: string): AccountForm
     control,
     status,
     unsaved: status !== 'success' && (formState.isDirty || isScanned),
-    submit: () =>
-      void handleSubmit((token) =>
-        findDuplicate(accounts, token, storedId) ? setDuplicate(token) : save(token),
-      )(),
+    submit: () => void handleSubmit(saveUnlessDuplicate)(),
     duplicate: duplicate && { save: () => save(duplicate), cancel: () => setDuplicate(null) },
   };
 }

@@ -1,4 +1,4 @@
-import { useLocalSearchParams } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -15,6 +15,10 @@ export function useAccountBook<Slice>(select: (book: AccountBook) => Slice): Sli
 
 export function useAccountActions(): AccountsActions {
   return accountsStore(useDevice()).getState();
+}
+
+export function returnToAccounts(): void {
+  router.dismissTo('/authenticator');
 }
 
 /** The account that the route's `id` names. */

@@ -1,8 +1,8 @@
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button, MessageView, Screen } from '@/components/ui';
+import { returnToAccounts } from '@/hooks/use-accounts';
 
 export function MissingAccount(): ReactElement {
   const { t } = useTranslation('authenticator');
@@ -14,7 +14,7 @@ export function MissingAccount(): ReactElement {
         title={t('missing.title')}
         message={t('missing.message')}
       >
-        <Button label={t('showAccounts')} onPress={() => router.dismissTo('/authenticator')} />
+        <Button label={t('showAccounts')} onPress={returnToAccounts} />
       </MessageView>
     </Screen>
   );

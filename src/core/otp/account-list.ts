@@ -1,3 +1,5 @@
+import { searcher } from '@/core/search';
+
 import type { Account } from './account-book';
 import type { Token, TokenName } from './token';
 
@@ -16,22 +18,4 @@ export function findDuplicate(
   );
 }
 
-function fold(text: string): string {
-  return text
-    .normalize('NFD')
-    .replace(/[\u0300-\u036f]/g, '')
-    .toLowerCase();
-}
-
-const foldedNames = new WeakMap<TokenName, string>();
-
-/** The accounts whose names hold every word of the query, whatever the case and the accents. */
-export function searchAccounts(accounts: Account[], query: string): Account[] {
-  const words = fold(query).split(/\s+/).filter(Boolean);
-  if (words.length === 0) return accounts;
-  return accounts.filter((account) => {
-    const name = foldedNames.get(account) ?? fold(`${account.issuer} ${account.label}`);
-    foldedNames.set(account, name);
-    return words.every((word) => name.includes(word));
-  });
-}
+export const searchAccounts = searcher(({ issuer, label }: TokenName) => `${issuer} ${label}`);

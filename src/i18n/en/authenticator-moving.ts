@@ -44,8 +44,9 @@ export const importing = {
     unreadable: 'The file could not be read. Save it on this phone and try again.',
   },
   unlock: {
+    title: 'Unlock the file',
     locked: 'Protected by a password',
-    guessed: 'It has no signature, so this is a guess',
+    guessed: 'A guess: the file is encrypted, and names no app',
     password: 'Password of the file',
     keyFile: 'Key file',
     noKeyFile: 'Only if the file needs one',
@@ -54,16 +55,16 @@ export const importing = {
   },
   google: {
     title: 'Google Authenticator',
-    howTo:
-      'In Google Authenticator, choose Transfer accounts, then Export accounts. Scan its codes in any order.',
+    howTo: 'In Google Authenticator, choose Transfer accounts, then Export accounts.',
+    next: 'Scan the other codes, in any order',
     progress: '{{read}} of {{total}} read',
     missing_one: 'Still missing: code {{numbers}}',
     missing_other: 'Still missing: codes {{numbers}}',
     notExportCode: 'That is not a Google Authenticator export code.',
     damagedCode: 'That export code is incomplete. Scan it again.',
-    otherExport: 'That code belongs to another export. Start again to read that one.',
-    startAgain: 'Start again',
-    skipRest: 'Skip the rest',
+    otherExport: 'That code belongs to another export. Restart to read that one.',
+    startAgain: 'Restart',
+    skipRest: 'Skip rest',
   },
   review: {
     title: 'Choose accounts',
@@ -71,6 +72,7 @@ export const importing = {
     found_one: '1 account found',
     found_other: '{{count, number}} accounts found',
     nothing: 'The file holds no one-time codes. Check that you chose the right one.',
+    another: 'Try another export',
     all: 'Select all',
     none: 'Select none',
     standings: {
