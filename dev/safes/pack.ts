@@ -1,5 +1,6 @@
 import { Consts, Int64, type KdbxHeader, ProtectedValue, VarDictionary } from 'kdbxweb';
 
+import { joinBytes } from '@/core/kdbx/bytes';
 import { candidateKeys } from '@/core/kdbx/container/credentials';
 import { encrypt, newHeader } from '@/core/kdbx/container/encrypt';
 import { deriveFileKeys } from '@/core/kdbx/container/file-keys';
@@ -41,9 +42,10 @@ export async function packSafe(xml: string, options: PackOptions = {}): Promise<
   const keystream = await Keystream.of(header);
   let offset = 0;
   const masked = xml.replace(/«([\da-f]*)»/g, (_, hex: string) => {
-    const mask = keystream.upTo(offset + hex.length / 2);
-    const bytes = Buffer.from(hex, 'hex').map((byte) => byte ^ required(mask[offset++]));
-    return Buffer.from(bytes).toString('base64');
+    const bytes = Buffer.from(hex, 'hex');
+    keystream.toggleMask(bytes, 0, bytes.length, offset);
+    offset += bytes.length;
+    return bytes.toString('base64');
   });
   const binaries = attachments.map((bytes, index) => ({
     hash: String(index),
@@ -55,5 +57,6 @@ export async function packSafe(xml: string, options: PackOptions = {}): Promise<
     ...nodeDevice,
     pacer: new Pacer(Infinity),
   });
-  return encrypt({ pieces: [masked], binaries }, header, keys, nodeDevice.codecs);
+  const appendTo = (start: ArrayBuffer): Uint8Array => joinBytes([start, Buffer.from(masked)]);
+  return encrypt({ appendTo, binaries }, header, keys, nodeDevice.codecs);
 }

@@ -83,8 +83,8 @@ export class DocumentSafe implements Safe {
     return search(this.catalogue, query);
   }
 
-  resolve(text: string): string {
-    return this.references.resolve(text, { passwords: true });
+  resolve(text: string, wanted = { passwords: true }): string {
+    return this.references.resolve(text, wanted);
   }
 
   addEntries(group: string, contents: Partial<EntryContent>[]): { safe: Safe; uuids: string[] } {

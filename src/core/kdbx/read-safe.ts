@@ -46,9 +46,10 @@ async function readContents(
   report: Report,
 ): Promise<Safe> {
   report('decrypting', null);
-  const { xml, origin } = await decrypt(envelope, keys, device.codecs, pacer);
+  const xml = await decrypt(envelope, keys, device.codecs, pacer);
+  const { origin } = xml;
   report('reading', 0);
-  const parsed = await parseXml(xml, origin, pacer, (done) => report('reading', done / 2));
+  const parsed = await parseXml(xml, pacer, (done) => report('reading', done / 2));
   const document = origin.isKdbx3
     ? await upgradeDocument(parsed.document, origin, envelope.headerHash, device.codecs)
     : parsed.document;

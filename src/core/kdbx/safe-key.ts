@@ -90,7 +90,7 @@ export function createSafeKey(device: KdbxDevice, key: MasterKey, settings: Kdbx
       save.pacer.hurry();
       const keys = await save.keys;
       try {
-        const xml = writeXml(assemble(contentsOf(safe)), await save.keystream);
+        const xml = writeXml(assemble(contentsOf(safe)), await save.keystream, device.codecs);
         return await encrypt(xml, save.header, keys, device.codecs);
       } finally {
         wipeFileKeys(keys);

@@ -94,8 +94,8 @@ export interface Safe {
   history(uuid: string): EntryVersion[];
   /** Entries outside the bin that hold every word, title matches first. Secrets are not searched. */
   search(query: string): EntrySummary[];
-  /** Replaces each `{REF:…}` by the value that it points to. */
-  resolve(text: string): string;
+  /** Replaces each `{REF:…}` by the value that it points to, unless that is an unwanted password. */
+  resolve(text: string, wanted?: { passwords: boolean }): string;
 
   addEntries(groupUuid: string, contents: Partial<EntryContent>[]): { safe: Safe; uuids: string[] };
   /** What is left out stays as it is. `fields` replaces all custom fields. */

@@ -1,4 +1,3 @@
-import { utf8toString } from '@exodus/bytes/utf8.js';
 import { BinaryStream, ByteUtils, Consts, HashedBlockTransform, HmacBlockTransform } from 'kdbxweb';
 
 import type { Codecs } from '@/device/codecs';
@@ -6,17 +5,12 @@ import type { Codecs } from '@/device/codecs';
 import { required, SafeError } from '../errors';
 import { MAX_CONTENT_BYTES } from '../limits';
 import type { Pacer } from '../pacer';
-import type { Origin } from '../xml/element';
 import { Keystream } from '../xml/keystream';
-import { sameBytes } from './bytes';
+import { XmlSource } from '../xml/source';
+import { sameBytes } from '../bytes';
 import { applyCipher } from './cipher';
 import { type Envelope, newContext, uint32At } from './envelope';
 import { type FileKeys, signHeader } from './file-keys';
-
-export interface Plaintext {
-  xml: string;
-  origin: Origin;
-}
 
 export async function keysFit(envelope: Envelope, keys: FileKeys): Promise<boolean> {
   const { header, headerBytes, headerHmac, payload } = envelope;
@@ -33,7 +27,7 @@ export async function decrypt(
   keys: FileKeys,
   codecs: Codecs,
   pacer: Pacer,
-): Promise<Plaintext> {
+): Promise<XmlSource> {
   try {
     const { header } = envelope;
     const stored = new Uint8Array(await decryptPayload(envelope, keys, pacer));
@@ -46,11 +40,8 @@ export async function decrypt(
     if (!isKdbx3) header.readInnerHeader(stream, context);
     const { binaries } = context.kdbx;
     await binaries.computeHashes();
-    await pacer.pauseIfDue();
-    return {
-      xml: decodeXml(content.subarray(stream.pos), codecs),
-      origin: { keystream: await Keystream.of(header), binaries, isKdbx3 },
-    };
+    const origin = { keystream: await Keystream.of(header), binaries, isKdbx3, codecs };
+    return new XmlSource(content.subarray(stream.pos), origin);
   } catch (error) {
     throw error instanceof SafeError ? error : new SafeError('damaged');
   }
@@ -80,10 +71,4 @@ async function decryptPayload(
   }
   const blocks = await applyCipher('decrypt', header, cipherKey, payload, pacer);
   return HashedBlockTransform.decrypt(blocks.slice(required(header.streamStartBytes).byteLength));
-}
-
-/** The fast decoder replaces bad bytes, which a save would make permanent. The strict one throws. */
-function decodeXml(bytes: Uint8Array, codecs: Codecs): string {
-  const text = codecs.decodeUtf8(bytes);
-  return text.includes('\uFFFD') ? utf8toString(bytes) : text;
 }

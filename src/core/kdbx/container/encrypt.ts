@@ -13,7 +13,7 @@ import type { Codecs } from '@/device/codecs';
 import { required, SafeError } from '../errors';
 import { MAX_CONTENT_BYTES, MAX_FILE_BYTES } from '../limits';
 import type { WrittenXml } from '../xml/write';
-import { joinBytes } from './bytes';
+import { joinBytes } from '../bytes';
 import { applyCipher } from './cipher';
 import { newContext, readHeader } from './envelope';
 import { type FileKeys, signHeader } from './file-keys';
@@ -50,18 +50,18 @@ export async function encrypt(
   keys: FileKeys,
   codecs: Codecs,
 ): Promise<Uint8Array> {
-  const content = contentBytes(xml, header);
+  const content = xml.appendTo(innerHeaderBytes(header, xml));
   if (content.length > MAX_CONTENT_BYTES) throw new SafeError('tooLarge');
   const isGzip = header.compression === Consts.CompressionAlgorithm.GZip;
   const stored = isGzip ? await codecs.gzip(content) : content;
   const encrypted = await applyCipher('encrypt', header, keys.cipherKey, stored);
   const start = headerBytes(header);
-  const file = joinBytes(
+  const file = joinBytes([
     start,
     await CryptoEngine.sha256(start),
     await signHeader(start, keys),
     await HmacBlockTransform.encrypt(encrypted, keys.hmacKey),
-  );
+  ]);
   if (file.length > MAX_FILE_BYTES) throw new SafeError('tooLarge');
   return file;
 }
@@ -72,29 +72,10 @@ function headerBytes(header: KdbxHeader): ArrayBuffer {
   return stream.getWrittenBytes();
 }
 
-/** Encodes in place: one string of the whole XML would cost twice its size again in memory. */
-function contentBytes({ pieces, binaries }: WrittenXml, header: KdbxHeader): Uint8Array {
+function innerHeaderBytes(header: KdbxHeader, { binaries }: WrittenXml): ArrayBuffer {
   const context = newContext();
   binaries.forEach((binary) => context.kdbx.binaries.addWithHash(binary));
   const stream = new BinaryStream();
   header.writeInnerHeader(stream, context);
-
-  const encoder = new TextEncoder();
-  const characters = pieces.reduce((sum, piece) => sum + piece.length, 0);
-  const spare = Math.ceil(characters / 8);
-  let length = stream.pos;
-  let content = withRoom(new Uint8Array(stream.getWrittenBytes()), characters + spare);
-  for (let start = 0; start < pieces.length; start += 100) {
-    const text = pieces.slice(start, start + 100).join('');
-    const mostBytes = 3 * text.length;
-    if (length + mostBytes > content.length) content = withRoom(content, mostBytes + spare);
-    length += encoder.encodeInto(text, content.subarray(length)).written;
-  }
-  return content.subarray(0, length);
-}
-
-function withRoom(bytes: Uint8Array, room: number): Uint8Array {
-  const larger = new Uint8Array(bytes.length + room);
-  larger.set(bytes);
-  return larger;
+  return stream.getWrittenBytes();
 }

@@ -11,7 +11,7 @@ import {
 
 import { SafeError } from '../errors';
 import { MAX_FILE_BYTES } from '../limits';
-import { sameBytes } from './bytes';
+import { sameBytes } from '../bytes';
 import { checkCipher } from './cipher';
 import { checkKdf } from './kdf';
 

@@ -1,7 +1,7 @@
 import { ByteUtils, CryptoEngine, HmacBlockTransform, Int64, type KdbxHeader } from 'kdbxweb';
 
 import { required } from '../errors';
-import { joinBytes } from './bytes';
+import { joinBytes } from '../bytes';
 import { compositeKey, type MasterKey } from './credentials';
 import { type KdfTools, transformKey } from './kdf';
 
@@ -18,8 +18,8 @@ export async function deriveFileKeys(
 ): Promise<FileKeys> {
   const composite = await compositeKey(masterKey);
   const transformed = await transformKey(composite, header, tools);
-  const seeded = joinBytes(required(header.masterSeed), transformed);
-  const marked = joinBytes(seeded, Uint8Array.of(1));
+  const seeded = joinBytes([required(header.masterSeed), transformed]);
+  const marked = joinBytes([seeded, Uint8Array.of(1)]);
   const keys = {
     cipherKey: await CryptoEngine.sha256(seeded.buffer),
     hmacKey: await CryptoEngine.sha512(marked.buffer),

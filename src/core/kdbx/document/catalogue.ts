@@ -3,7 +3,7 @@ import { foldText, searchTerms } from '@/core/search-text';
 import { STANDARD_FIELDS } from '../standard-fields';
 import type { EntrySummary, SafeGroup } from '../types';
 import { childText } from '../xml/element';
-import type { StoredField } from '../xml/entry-text';
+import type { StoredField } from '../xml/entry-bytes';
 import { type Contents, groupByParent, isGroup, type Item, itemOf, recycleBinOf } from './contents';
 import { isProtected, readContent } from './read-entry';
 import { hasReference, type References } from './references';

@@ -13,7 +13,7 @@ import {
   textOf,
   type XmlElement,
 } from '../xml/element';
-import type { StoredField } from '../xml/entry-text';
+import type { StoredField } from '../xml/entry-bytes';
 import { PackedEntry } from '../xml/parse';
 import { reveal } from '../xml/secret';
 import { modifiedAt, property, timeOf, timesProperty } from './properties';
@@ -72,7 +72,7 @@ export function splitTags(stored: string): string[] {
 
 /** `identity` is the same wherever the bytes are. */
 export function attachmentsOf(entry: XmlElement): (Attachment & { identity: string })[] {
-  if (entry instanceof PackedEntry && !entry.source.hasAttachments()) return [];
+  if (entry instanceof PackedEntry && !entry.source.hasAttachments) return [];
   return childrenNamed(entry, 'Binary').map((attachment) => {
     const name = childText(attachment, 'Key');
     const stored = child(attachment, 'Value');

@@ -17,7 +17,8 @@ import {
   withoutChildren,
   type XmlElement,
 } from '../xml/element';
-import { attributesOf, PackedEntry } from '../xml/parse';
+import { PackedEntry } from '../xml/parse';
+import { attributesOf } from '../xml/syntax';
 import { upgradeTime } from '../xml/time';
 import { inlineBytes } from './read-entry';
 

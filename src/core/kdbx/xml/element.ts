@@ -1,5 +1,7 @@
 import type { KdbxBinaries, KdbxBinaryWithHash } from 'kdbxweb';
 
+import type { Codecs } from '@/device/codecs';
+
 import type { Keystream } from './keystream';
 import type { Secret } from './secret';
 import { escapeText, normaliseLineEnds, unescapeText } from './text';
@@ -9,6 +11,7 @@ export interface Origin {
   keystream: Keystream;
   binaries: KdbxBinaries;
   isKdbx3: boolean;
+  codecs: Codecs;
 }
 
 export interface BinaryRef {

@@ -20,8 +20,14 @@ export class Keystream {
     return new Keystream(await ProtectSaltGenerator.create(key, required(crsAlgorithm)));
   }
 
+  /** Masks or unmasks `size` bytes from `start`, with the stream from `offset`. */
+  toggleMask(bytes: Uint8Array, start: number, size: number, offset: number): void {
+    const mask = this.upTo(offset + size);
+    for (let index = 0; index < size; index++) bytes[start + index]! ^= mask[offset + index]!;
+  }
+
   /** The stream from its start, valid at least up to `end`. */
-  upTo(end: number): Uint8Array {
+  private upTo(end: number): Uint8Array {
     if (end <= this.length) return this.bytes;
     const length = Math.ceil(end / STEP_BYTES) * STEP_BYTES;
     if (length > this.bytes.length) {

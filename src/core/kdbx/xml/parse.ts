@@ -1,35 +1,37 @@
-import { required, SafeError } from '../errors';
+import { required } from '../errors';
 import { MAX_XML_DEPTH } from '../limits';
 import type { Pacer } from '../pacer';
-import { child, isTrue, type Origin, textOf, type XmlElement, type XmlNode } from './element';
-import { EntryText } from './entry-text';
+import { child, isTrue, textOf, type XmlElement, type XmlNode } from './element';
+import type { EntryBytes } from './entry-bytes';
 import { maskedSecret } from './secret';
-import { fitsXml, SPACE, unescapeText } from './text';
+import { XmlSource } from './source';
+import {
+  attributesOf,
+  BLANK,
+  DECLARATION,
+  END_TAG,
+  ensure,
+  INSTRUCTION,
+  OTHER_ENCODING,
+  START_TAG,
+} from './syntax';
+import { fitsXml, unescapeText } from './text';
 
-const NAME_START = String.raw`A-Za-z_:\xC0-\xD6\xD8-\xF6\xF8-\u02FF\u0370-\u1FFF\u2C00-\uDFFF`;
-const NAME = String.raw`[${NAME_START}][${NAME_START}\d.\xB7\u0300-\u036F-]*`;
-const ATTRIBUTE = new RegExp(`${SPACE}+(${NAME})${SPACE}*=${SPACE}*("[^<"]*"|'[^<']*')`, 'g');
-const START_TAG = new RegExp(`<(${NAME})((?:${ATTRIBUTE.source})*)${SPACE}*/?>`, 'y');
-const END_TAG = new RegExp(`</(${NAME})${SPACE}*>`, 'y');
-const INSTRUCTION = new RegExp(String.raw`^<\?(?!xml[\s?])${NAME}(?:${SPACE}|\?>$)`, 'i');
-const DECLARATION = /^\uFEFF?(?:<\?xml\s+version\s*=\s*["']1\.\d+["'][^<>?]*\?>)?/;
-const OTHER_ENCODING = /encoding\s*=\s*["'](?!(?:utf-?8|(?:us-)?ascii)["'])/i;
-const BLANK = new RegExp(`^${SPACE}*$`);
-const SLICE_CHARACTERS = 64 * 1024;
+const SLICE_BYTES = 64 * 1024;
 
-/** An entry that stays text until somebody asks for its children. */
+/** An entry that stays bytes until somebody asks for its children. */
 export class PackedEntry implements XmlElement {
   readonly name = 'Entry';
   readonly startTag = '<Entry>';
   readonly endTag = '</Entry>';
   private unpacked: XmlElement | undefined;
 
-  constructor(readonly source: EntryText) {}
+  constructor(readonly source: EntryBytes) {}
 
   get children(): readonly XmlNode[] {
-    const { text, origin, startOffset } = this.source;
-    this.unpacked ??= required(child(new Parser(text, origin, startOffset).finish(), 'Entry'));
-    return this.unpacked.children;
+    const { bytes, origin, startOffset } = this.source;
+    this.unpacked ??= new Parser(new XmlSource(bytes, origin), startOffset).finish();
+    return required(child(this.unpacked, 'Entry')).children;
   }
 }
 
@@ -42,33 +44,17 @@ export interface ParsedXml {
 
 /** Reads any well-formed UTF-8 XML without a DOCTYPE, and calls the rest damaged. */
 export async function parseXml(
-  xml: string,
-  origin: Origin,
+  source: XmlSource,
   pacer: Pacer,
   onProgress?: (fraction: number) => void,
 ): Promise<ParsedXml> {
-  const parser = new Parser(xml, origin, 0);
-  for (let end = SLICE_CHARACTERS; end < xml.length; end += SLICE_CHARACTERS) {
+  const parser = new Parser(source, 0);
+  for (let end = SLICE_BYTES; end < source.bytes.length; end += SLICE_BYTES) {
     parser.readUpTo(end);
-    onProgress?.(end / xml.length);
+    onProgress?.(end / source.bytes.length);
     await pacer.pauseIfDue();
   }
   return { document: parser.finish(), secretBytes: parser.offset };
-}
-
-export function attributesOf(startTag: string): Map<string, string> {
-  const attributes = new Map<string, string>();
-  for (const [, name = '', quoted = ''] of startTag.matchAll(ATTRIBUTE)) {
-    ensure(!attributes.has(name) && fitsXml(quoted));
-    attributes.set(name, unescapeText(quoted.slice(1, -1)));
-  }
-  return attributes;
-}
-
-export function withAttribute(startTag: string, name: string, value: number): string {
-  return startTag.replace(ATTRIBUTE, (old, found) =>
-    found === name ? ` ${name}="${value}"` : old,
-  );
 }
 
 interface OpenElement {
@@ -83,87 +69,97 @@ class Parser {
   private current: OpenElement;
   private readonly ancestors: OpenElement[] = [];
 
+  /** `offset` is where in the keystream the next protected value starts. */
   constructor(
-    private readonly xml: string,
-    private readonly origin: Origin,
+    private readonly source: XmlSource,
     public offset: number,
   ) {
-    const declaration = DECLARATION.exec(xml)?.[0] ?? '';
+    const start = source.has('\xEF\xBB\xBF', 0) ? 3 : 0;
+    const declaration =
+      DECLARATION.exec(source.text(start, source.find('<', start + 1)))?.[0] ?? '';
     ensure(!OTHER_ENCODING.test(declaration));
     this.current = { name: '', startTag: declaration, attributes: null, children: [] };
-    this.position = declaration.length;
+    this.position = start + declaration.length;
   }
 
   readUpTo(end: number): void {
     while (this.position < end) {
-      const second = this.xml[this.position + 1];
-      if (this.xml[this.position] !== '<') this.readText();
-      else if (second === '/') this.readEndTag();
-      else if (second === '?') ensure(INSTRUCTION.test(this.readSection('<?', '?>')));
-      else if (second === '!') this.readCommentOrCdata();
-      else if (!this.readPackedEntry()) this.readStartTag();
+      if (!this.isAt('<')) this.addText(this.takeUpToTag());
+      else if (this.isAt('<?')) ensure(INSTRUCTION.test(this.readSection('<?', '?>')));
+      else if (this.isAt('<!')) this.readCommentOrCdata();
+      else if (!this.readPackedEntry()) this.readTagAndText();
     }
   }
 
   finish(): XmlElement {
-    this.readUpTo(this.xml.length);
+    this.readUpTo(this.source.bytes.length);
     const { name, startTag, children } = this.current;
     const roots = children.filter((node) => typeof node !== 'string');
     ensure(this.ancestors.length === 0 && roots.length === 1);
     return { name, startTag, endTag: '', children };
   }
 
-  private readText(): void {
-    const next = this.xml.indexOf('<', this.position);
-    const text = this.xml.slice(this.position, next === -1 ? undefined : next);
+  private isAt(markup: string): boolean {
+    return this.source.has(markup, this.position);
+  }
+
+  private takeUpToTag(): string {
+    const start = this.position;
+    this.position = this.source.find('<', start + 1);
+    return this.source.text(start, this.position);
+  }
+
+  private addText(text: string): void {
     if (!BLANK.test(text)) {
-      ensure(this.ancestors.length > 0 && fitsXml(text) && !text.includes(']]>'));
-      unescapeText(text);
+      ensure(this.ancestors.length > 0 && !text.includes(']]>') && fitsXml(unescapeText(text)));
     }
     this.current.children.push(text);
-    this.position += text.length;
   }
 
   private readCommentOrCdata(): void {
-    if (this.ancestors.length > 0 && this.xml[this.position + 2] === '[') {
-      this.readSection('<![CDATA[', ']]>');
-    } else {
-      ensure(!this.readSection('<!--', '-->').slice(4, -2).includes('--'));
-    }
+    if (this.ancestors.length > 0 && this.isAt('<![')) this.readSection('<![CDATA[', ']]>');
+    else ensure(!this.readSection('<!--', '-->').slice(4, -2).includes('--'));
   }
 
   private readSection(opening: string, closing: string): string {
-    const end = this.xml.indexOf(closing, this.position + opening.length);
-    const section = this.xml.slice(this.position, end + closing.length);
-    ensure(end !== -1 && section.startsWith(opening) && fitsXml(section));
+    const end = this.source.find(closing, this.position + opening.length) + closing.length;
+    const section = this.source.text(this.position, end);
+    ensure(this.isAt(opening) && end <= this.source.bytes.length && fitsXml(section));
     this.current.children.push(section);
-    this.position += section.length;
+    this.position = end;
     return section;
   }
 
   private readPackedEntry(): boolean {
-    if (this.current.name !== 'Group' && this.current.name !== 'History') return false;
-    const source = EntryText.at(this.xml, this.position, this.origin, this.offset);
-    if (!source) return false;
-    this.current.children.push(new PackedEntry(source));
-    this.position += source.text.length;
-    this.offset = source.endOffset;
+    const holdsEntries = this.current.name === 'Group' || this.current.name === 'History';
+    if (!holdsEntries || !this.isAt('<Entry>')) return false;
+    const entry = this.source.usualEntry(this.position, this.offset);
+    if (!entry) return false;
+    this.current.children.push(new PackedEntry(entry));
+    this.position += entry.bytes.length;
+    this.offset = entry.endOffset;
     return true;
   }
 
-  private readStartTag(): void {
-    const match = this.take(START_TAG);
-    const startTag = match[0];
-    ensure(this.ancestors.push(this.current) <= MAX_XML_DEPTH);
-    const attributes = match[2] ? attributesOf(match[2]) : null;
-    this.current = { name: match[1] ?? '', startTag, attributes, children: [] };
-    if (startTag.endsWith('/>')) this.close('');
-  }
-
-  private readEndTag(): void {
-    const match = this.take(END_TAG);
-    ensure(match[1] === this.current.name);
-    this.close(match[0]);
+  private readTagAndText(): void {
+    const segment = this.takeUpToTag();
+    const isEnd = segment[1] === '/';
+    const match = required((isEnd ? END_TAG : START_TAG).exec(segment));
+    const { 0: tag, 1: name = '', 2: attributes } = match;
+    if (isEnd) {
+      ensure(name === this.current.name);
+      this.close(tag);
+    } else {
+      ensure(this.ancestors.push(this.current) <= MAX_XML_DEPTH);
+      this.current = {
+        name,
+        startTag: tag,
+        attributes: attributes ? attributesOf(tag) : null,
+        children: [],
+      };
+      if (tag.endsWith('/>')) this.close('');
+    }
+    if (tag.length < segment.length) this.addText(segment.slice(tag.length));
   }
 
   private close(endTag: string): void {
@@ -174,7 +170,7 @@ class Parser {
   }
 
   private interpret(element: XmlElement, attributes: Map<string, string>): XmlElement {
-    const { origin } = this;
+    const { origin } = this.source;
     const id = attributes.get('Ref');
     if (id !== undefined && this.current.name === 'Binary') {
       return { ...element, ref: { origin, id } };
@@ -187,15 +183,4 @@ class Parser {
     this.offset += secret.size;
     return { ...element, children: [], secret };
   }
-
-  private take(pattern: RegExp): RegExpExecArray {
-    pattern.lastIndex = this.position;
-    const match = required(pattern.exec(this.xml));
-    this.position = pattern.lastIndex;
-    return match;
-  }
-}
-
-function ensure(isWellFormed: boolean): void {
-  if (!isWellFormed) throw new SafeError('damaged');
 }

@@ -1,21 +1,41 @@
 import { fromBase64, toBase64 } from '@exodus/bytes/base64.js';
+import { utf8fromString } from '@exodus/bytes/utf8.js';
+
+import type { Codecs } from '@/device/codecs';
 
 import { SafeError } from '../errors';
 import type { Keystream } from './keystream';
 
-/** A protected value, still masked as its file held it. One that was typed here has no mask. */
-export interface Secret {
-  base64: string;
-  size: number;
+const PADDING = '='.charCodeAt(0);
+/** Takes the place of padding, which may not stand in the middle of a text. */
+const ZERO_DIGIT = 'A'.charCodeAt(0);
+
+/** Where in its file's stream a value was masked. One that was typed here has no mask. */
+interface Mask {
   keystream: Keystream | null;
   offset: number;
 }
 
-export function maskedSecret(base64: string, keystream: Keystream, offset: number): Secret {
+/** A protected value, as its file held it. */
+export interface Secret extends Mask {
+  base64: string;
+  size: number;
+}
+
+/** Protected values that followed each other in their file. Spans count from `position`. */
+export interface SecretRun extends Mask {
+  position: number;
+  spans: readonly { start: number; end: number }[];
+}
+
+export function decodedSize(base64: string): number {
   const { length } = base64;
   if (length % 4 !== 0) throw new SafeError('damaged');
-  const padding = base64[length - 2] === '=' ? 2 : base64[length - 1] === '=' ? 1 : 0;
-  return { base64, size: (length / 4) * 3 - padding, keystream, offset };
+  return (length / 4) * 3 - (base64[length - 2] === '=' ? 2 : base64[length - 1] === '=' ? 1 : 0);
+}
+
+export function maskedSecret(base64: string, keystream: Keystream, offset: number): Secret {
+  return { base64, size: decodedSize(base64), keystream, offset };
 }
 
 export function newSecret(bytes: Uint8Array): Secret {
@@ -23,49 +43,55 @@ export function newSecret(bytes: Uint8Array): Secret {
 }
 
 export function reveal({ base64, size, keystream, offset }: Secret): Uint8Array {
-  const bytes = decodeWithPadding(base64);
-  if (keystream) toggleMask(bytes, 0, size, keystream, offset);
+  // Without padding, spare bits that a careless writer left set are no error.
+  const bytes = fromBase64(base64.replaceAll('=', 'A'));
+  keystream?.toggleMask(bytes, 0, size, offset);
   return bytes.subarray(0, size);
 }
 
 /**
- * Each secret's text under a new file's mask. They are decoded and encoded as one text, since
- * a call for each of 30,000 values would take most of a save.
+ * Changes the protected values in `xml`, in place, to a new file's mask. They are decoded and
+ * encoded as one text, since a call for each of 30,000 values would take most of a save.
  */
-export function remask(secrets: readonly Secret[], target: Keystream): string[] {
-  const bytes = decodeWithPadding(secrets.map(({ base64 }) => base64).join(''));
-  let start = 0;
-  let targetOffset = 0;
-  secrets.forEach(({ base64, size, keystream, offset }) => {
-    const end = start + (base64.length / 4) * 3;
-    if (keystream) toggleMask(bytes, start, size, keystream, offset);
-    toggleMask(bytes, start, size, target, targetOffset);
-    if (start + size < end) bytes[start + size] = 0;
-    targetOffset += size;
-    start = end;
-  });
-
-  const text = toBase64(bytes);
-  let position = 0;
-  return secrets.map(({ base64, size }) => {
-    const digits = text.slice(position, position + Math.ceil((size * 4) / 3));
-    position += base64.length;
-    return digits.padEnd(base64.length, '=');
-  });
-}
-
-/** Padding becomes zero bytes, so that it may stand in the middle of the text. */
-function decodeWithPadding(base64: string): Uint8Array {
-  return fromBase64(base64.replaceAll('=', 'A'));
-}
-
-function toggleMask(
-  bytes: Uint8Array,
-  start: number,
-  size: number,
-  keystream: Keystream,
-  offset: number,
+export function remask(
+  xml: Uint8Array,
+  runs: SecretRun[],
+  target: Keystream,
+  codecs: Codecs,
 ): void {
-  const mask = keystream.upTo(offset + size);
-  for (let index = 0; index < size; index++) bytes[start + index]! ^= mask[offset + index]!;
+  /** `position` is the value's place in the joined text, and `digits` its length unpadded. */
+  function eachValue(
+    visit: (start: number, digits: number, position: number, mask: Mask) => void,
+  ): number {
+    let position = 0;
+    runs.forEach((run) => {
+      const mask = { keystream: run.keystream, offset: run.offset };
+      run.spans.forEach((span) => {
+        const start = run.position + span.start;
+        let digits = span.end - span.start;
+        while (digits > 0 && xml[start + digits - 1] === PADDING) digits--;
+        visit(start, digits, position, mask);
+        position += span.end - span.start;
+      });
+    });
+    return position;
+  }
+
+  const text = new Uint8Array(eachValue(() => undefined)).fill(ZERO_DIGIT);
+  eachValue((start, digits, position) => text.set(xml.subarray(start, start + digits), position));
+  const bytes = fromBase64(codecs.decodeLatin1(text));
+
+  let targetOffset = 0;
+  eachValue((_, digits, position, mask) => {
+    const size = Math.floor((digits * 3) / 4);
+    mask.keystream?.toggleMask(bytes, (position / 4) * 3, size, mask.offset);
+    target.toggleMask(bytes, (position / 4) * 3, size, targetOffset);
+    mask.offset += size;
+    targetOffset += size;
+  });
+
+  const masked = utf8fromString(toBase64(bytes));
+  eachValue((start, digits, position) =>
+    xml.set(masked.subarray(position, position + digits), start),
+  );
 }

@@ -1,10 +1,10 @@
 import { SafeError } from '../errors';
 
-/** The inside of a character class: what XML 1.0 cannot hold, even as a reference. */
-export const FORBIDDEN = String.raw`\x00-\x08\x0B\x0C\x0E-\x1F\uFFFE\uFFFF`;
+/** The inside of a character class: the controls that XML 1.0 cannot hold, even as a reference. */
+export const CONTROLS = String.raw`\x00-\x08\x0B\x0C\x0E-\x1F`;
 export const SPACE = String.raw`[\t\n\r ]`;
 
-const FORBIDDEN_CHARACTERS = new RegExp(`[${FORBIDDEN}]`, 'g');
+const FORBIDDEN_CHARACTERS = new RegExp(`[${CONTROLS}\uFFFE\uFFFF]`, 'g');
 const ENTITIES = new Map([
   ['&amp;', '&'],
   ['&lt;', '<'],

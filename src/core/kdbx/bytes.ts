@@ -1,6 +1,6 @@
 import { ByteUtils } from 'kdbxweb';
 
-export function joinBytes(...parts: (ArrayBuffer | Uint8Array)[]): Uint8Array<ArrayBuffer> {
+export function joinBytes(parts: (ArrayBuffer | Uint8Array)[]): Uint8Array<ArrayBuffer> {
   const joined = new Uint8Array(parts.reduce((length, part) => length + part.byteLength, 0));
   let offset = 0;
   for (const part of parts) {
