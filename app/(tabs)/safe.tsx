@@ -1,9 +1,8 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
-import { Screen } from '@/components/ui';
+import { GroupScreen } from '@/components/safe/group-screen';
+import { SafeGate } from '@/components/safe/safe-gate';
 
-export default function Route(): ReactElement {
-  const { t } = useTranslation();
-  return <Screen title={t('tabs.safe')} />;
+export default function SafeRoute(): ReactElement {
+  return <SafeGate>{(safe) => <GroupScreen safe={safe} uuid={safe.rootUuid} />}</SafeGate>;
 }

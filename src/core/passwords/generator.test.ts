@@ -59,5 +59,5 @@ test.each([
   { length: NaN, classes: ['lower'] },
   { length: 20, classes: [] },
 ])('%j is refused', (recipe) => {
-  expect(() => generatePassword(recipe, seededBytes())).toThrow(RangeError);
+  expect(generatePassword(recipe, seededBytes())).toBeNull();
 });

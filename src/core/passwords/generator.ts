@@ -12,7 +12,7 @@ export type CharacterClass = keyof typeof ALPHABETS;
 export const CHARACTER_CLASSES = Object.keys(ALPHABETS) as CharacterClass[];
 export const GENERATED_LENGTH = { min: 8, max: 64 } as const;
 
-export interface Recipe {
+interface Recipe {
   length: number;
   classes: CharacterClass[];
 }
@@ -31,13 +31,22 @@ function draw(alphabet: string, length: number, randomBytes: RandomBytes): strin
   return drawn;
 }
 
-/** Every password that holds each chosen class is equally likely: one that lacks a class is redrawn. */
-export function generatePassword({ length, classes }: Recipe, randomBytes: RandomBytes): string {
-  const alphabets = [...new Set(classes)].map((name) => ALPHABETS[name]);
-  const { min, max } = GENERATED_LENGTH;
-  if (alphabets.length === 0 || !Number.isInteger(length) || length < min || length > max) {
-    throw new RangeError(`A password needs a character class and a length of ${min} to ${max}.`);
-  }
+export function isGeneratedLength(length: number): boolean {
+  return (
+    Number.isInteger(length) && length >= GENERATED_LENGTH.min && length <= GENERATED_LENGTH.max
+  );
+}
+
+/**
+ * Every password that holds each chosen class is equally likely: one that lacks a class is redrawn.
+ * Null without a class, or with a length out of range.
+ */
+export function generatePassword(
+  { length, classes }: Recipe,
+  randomBytes: RandomBytes,
+): string | null {
+  if (classes.length === 0 || !isGeneratedLength(length)) return null;
+  const alphabets = classes.map((name) => ALPHABETS[name]);
   for (;;) {
     const drawn = draw(alphabets.join(''), length, randomBytes);
     const holds = (alphabet: string): boolean => drawn.some((letter) => alphabet.includes(letter));

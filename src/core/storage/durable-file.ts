@@ -12,6 +12,9 @@ export interface FilePlace {
   extension: string;
 }
 
+/** When the file that made way was set aside, or null if there was none. */
+export type SetAsideTime = number | null;
+
 export interface Loaded<Value> {
   value: Value;
   /** The newest generation was damaged and has been set aside. The user must be told. */
@@ -80,22 +83,26 @@ export class DurableFile {
   /** Saves, and removes every earlier generation, since those still open with an old password. */
   saveAndDropOlder(bytes: Uint8Array): Promise<void> {
     return this.queue.runExclusive(async () => {
-      const first = await this.write(bytes, (staged) => this.generations.markFloor(staged));
+      const staged = await this.generations.stage(this.place.name, bytes);
+      await this.generations.markFloor(staged);
+      const first = await this.generations.commit(staged);
       // The change holds from here on, with or without room for a second copy to fall back on.
       await this.generations.tidyAfter(await this.write(bytes).catch(() => first));
     });
   }
 
   /** Sets the present file aside, but only once its replacement is on the disk. */
-  replace(bytes: Uint8Array): Promise<void> {
+  replace(bytes: Uint8Array): Promise<SetAsideTime> {
     return this.queue.runExclusive(async () => {
-      const saved = await this.write(bytes, async () => this.moveAside(await this.saved()));
-      await this.generations.tidyAfter(saved);
+      const staged = await this.generations.stage(this.place.name, bytes);
+      const time = await this.moveAside(await this.saved());
+      await this.generations.tidyAfter(await this.generations.commit(staged));
+      return time;
     });
   }
 
-  setAside(): Promise<void> {
-    return this.queue.runExclusive(async () => this.moveAside(await this.saved()));
+  async setAside(): Promise<void> {
+    await this.queue.runExclusive(async () => this.moveAside(await this.saved()));
   }
 
   /** The times at which files were set aside, latest first. A time also names its file. */
@@ -108,12 +115,13 @@ export class DurableFile {
   }
 
   /** Swaps the present file, if there is one, for one that was set aside. */
-  bringBack(time: number): Promise<void> {
+  bringBack(time: number): Promise<SetAsideTime> {
     return this.queue.runExclusive(async () => {
       const returning = await this.generations.of(asideSeries(time));
       if (returning.length === 0) throw new Error('Nothing was set aside at that time.');
-      await this.moveAside(await this.saved());
+      const leaving = await this.moveAside(await this.saved());
       await this.generations.moveTo(this.place.name, returning);
+      return leaving;
     });
   }
 
@@ -127,21 +135,17 @@ export class DurableFile {
     return this.generations.of(this.place.name);
   }
 
-  private async write(
-    bytes: Uint8Array,
-    beforeCommit?: (staged: NumberedFile) => Promise<void>,
-  ): Promise<NumberedFile> {
-    const staged = await this.generations.stage(this.place.name, bytes);
-    await beforeCommit?.(staged);
-    return this.generations.commit(staged);
+  private async write(bytes: Uint8Array): Promise<NumberedFile> {
+    return this.generations.commit(await this.generations.stage(this.place.name, bytes));
   }
 
-  private async moveAside(newestFirst: NumberedFile[]): Promise<void> {
-    if (newestFirst.length === 0) return;
+  private async moveAside(newestFirst: NumberedFile[]): Promise<SetAsideTime> {
+    if (newestFirst.length === 0) return null;
     const taken = asideTimes(await this.generations.all());
     let time = Math.max(0, Math.floor(this.device.clock.now()));
     while (taken.includes(time)) time++;
     // The newest leaves last, so that a crash never makes an older generation the current one.
     await this.generations.moveTo(asideSeries(time), [...newestFirst].reverse());
+    return time;
   }
 }

@@ -1,4 +1,12 @@
+import { safeEntries } from './safe-entries';
+import { safeFiles } from './safe-files';
+
 export const safe = {
+  ...safeEntries,
+  ...safeFiles,
+  title: 'Safe',
+  entries_one: '{{count, number}} entry',
+  entries_other: '{{count, number}} entries',
   strength: {
     label: 'Password strength',
     veryWeak: 'Very weak',
@@ -10,5 +18,63 @@ export const safe = {
   newPassword: {
     tooShort: 'Use at least {{count}} characters.',
     mismatch: 'The two passwords do not match.',
+  },
+  generator: {
+    open: 'Generate a password',
+    again: 'Generate another',
+    length: 'Length',
+    lengthFault: 'Enter a length from {{min}} to {{max}}.',
+    classes: 'Characters to use',
+    lower: 'Lower case',
+    upper: 'Upper case',
+    digits: 'Digits',
+    symbols: 'Symbols',
+    noClass: 'Choose at least one kind of character.',
+    use: 'Use this password',
+  },
+  health: {
+    title: 'Password health',
+    hint: 'Weak, reused and expired',
+    checking: 'Checking your passwords on this phone',
+    kinds: 'Kind of problem',
+    weak: 'Weak',
+    reused: 'Reused',
+    expired: 'Expired',
+    advice: {
+      weak: 'These could be guessed. Change each one at its site, then here.',
+      reused: 'When one site leaks a password, it is tried on the others.',
+      expired: 'These entries are past the date that was set for them.',
+    },
+    none: {
+      weak: 'No weak passwords',
+      reused: 'No reused passwords',
+      expired: 'No expired entries',
+    },
+    scope: 'Worked out on this phone. Merlon does not look passwords up in lists of leaks.',
+    shared: 'One password in {{count, number}} entries',
+  },
+  settings: {
+    title: 'Safe settings',
+    unlocking: 'Unlocking',
+    autoLock: 'Auto-lock',
+    autoLockAfter_one: 'After {{count}} minute without use',
+    autoLockAfter_other: 'After {{count}} minutes without use',
+    ownSites: 'Your own sites',
+    ownSitesIntro:
+      'While the safe is unlocked, the scanner warns about links that imitate a site in it.',
+    whileLocked: 'Also warn while locked',
+    whileLockedHint:
+      'Keeps only the sites’ domains, encrypted with this phone’s key instead of your master password.',
+    file: 'File',
+  },
+  biometric: {
+    title: 'Biometric unlock',
+    hint: 'Any face or fingerprint on this phone can then open the safe.',
+    unavailable: 'Set up a face or fingerprint in the phone’s settings first.',
+    prompt: 'Unlock your safe',
+    unlock: 'Use face or fingerprint',
+    refused: 'Biometric unlock was not turned on.',
+    unconfirmed: 'No face or fingerprint was confirmed. Try again, or enter your master password.',
+    lost: 'Biometric unlock has stopped working, as it does when fingerprints or faces change. Enter your master password, then turn it on again in Safe settings.',
   },
 } as const;
