@@ -69,6 +69,11 @@ module.exports = defineConfig([
       ],
     },
   },
+  {
+    // These run on Node, where Expo does not inline the environment.
+    files: ['dev/database.ts', 'playwright.config.ts'],
+    rules: { 'expo/no-env-var-destructuring': 'off' },
+  },
   { ...i18next.configs['flat/recommended'], files: ['{app,src}/**/*.tsx'], ignores: tests },
   {
     files: ['**/*.js', ...tests],

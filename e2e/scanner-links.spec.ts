@@ -1,8 +1,14 @@
 import { expect, test } from './support/app';
 import { scan } from './support/scan';
 
-test('check 4: a malicious link cannot be opened, and makes one record', async ({ app, backend, page }) => {
-  backend.configure({ verdicts: { 'paypal.com.bad.test': { verdict: 'malicious', category: 'phishing' } } });
+test('check 4: a malicious link cannot be opened, and makes one record', async ({
+  app,
+  backend,
+  page,
+}) => {
+  backend.configure({
+    verdicts: { 'paypal.com.bad.test': { verdict: 'malicious', category: 'phishing' } },
+  });
   const link = 'https://paypal.com.bad.test/verify?id=4471';
   await scan(app, link);
   await expect(app.text('Malicious')).toBeVisible();

@@ -3,7 +3,8 @@ import { expect, test } from './support/app';
 
 const sample = (name) => samplePictures[name][1].toBuffer();
 
-const pick = (app, button, bytes) => app.pickFile(() => app.press(button), 'picture.png', bytes, 'image/png');
+const pick = (app, button, bytes) =>
+  app.pickFile(() => app.press(button), 'picture.png', bytes, 'image/png');
 
 test('without the camera, a picture with two codes offers a choice', async ({ app }) => {
   await app.open('/scanner', { phone: { cameraPermission: 'blocked' } });

@@ -1,5 +1,6 @@
 import { Command } from 'commander';
 
+import { accountsCommand } from './accounts';
 import { imageCommand } from './image';
 import { linksCommand } from './links';
 import { payloadCommand } from './payload';
@@ -10,5 +11,6 @@ void new Command('inspect')
   .addCommand(payloadCommand)
   .addCommand(imageCommand)
   .addCommand(linksCommand)
+  .addCommand(accountsCommand)
   .addCommand(safeCommand)
   .parseAsync();

@@ -76,7 +76,7 @@ export const osStore = perDevice((device) => {
         const settings = settingsStore(device);
         await Promise.all([get().load(), settings.getState().loaded]);
         const { state, installed, latest } = get();
-        if (state !== 'update' || !settings.getState().notifyOfUpdates) return;
+        if (state !== 'update' || !latest || !settings.getState().notifyOfUpdates) return;
 
         const { announced } = await saved.read();
         if (announced !== null && judgeOsVersion(announced, latest) !== 'update') return;

@@ -1,4 +1,3 @@
-/* global print */
 // What the native side of an app puts in place before its bundle runs.
 import './old-engine';
 

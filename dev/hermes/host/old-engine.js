@@ -4,7 +4,9 @@ const LONE_SURROGATE = /^[\uD800-\uDFFF]$/;
 
 globalThis.TextEncoder = class {
   encode(text = '') {
-    const wellFormed = [...text].map((sign) => (LONE_SURROGATE.test(sign) ? '\uFFFD' : sign)).join('');
+    const wellFormed = [...text]
+      .map((sign) => (LONE_SURROGATE.test(sign) ? '\uFFFD' : sign))
+      .join('');
     return Uint8Array.from(unescape(encodeURIComponent(wellFormed)), (byte) => byte.charCodeAt(0));
   }
 };

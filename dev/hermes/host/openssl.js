@@ -67,7 +67,8 @@ export const hybridObjects = {
     return { init: (_type, data) => (key = view(data).slice()), exportKey: () => toBuffer(key) };
   },
   Random: () => ({
-    randomFillSync: (buffer, start, size) => fillRandomly(view(buffer).subarray(start, start + size)),
+    randomFillSync: (buffer, start, size) =>
+      fillRandomly(view(buffer).subarray(start, start + size)),
   }),
   Pbkdf2: () => ({
     pbkdf2: async (password, salt, c, dkLen, hash) =>

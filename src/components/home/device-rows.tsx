@@ -31,7 +31,9 @@ export function WifiRow(): ReactElement {
   const { t } = useTranslation('health');
   const ago = useTimeAgo();
   const captionOf = ({ ssid, ranAt }: WifiCheck): string =>
-    t(ssid ? 'wifi.networkAndTime' : 'wifi.checkedAt', { ssid, time: ago(ranAt) });
+    ssid
+      ? t('wifi.networkAndTime', { ssid, time: ago(ranAt) })
+      : t('wifi.checkedAt', { time: ago(ranAt) });
   const check = useDeviceStore(wifiStore, (state) => state.checks[0]);
   const running = useDeviceStore(wifiStore, (state) => state.stepsDone !== null);
   const result = check && {

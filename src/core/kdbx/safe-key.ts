@@ -9,7 +9,7 @@ import { assemble } from './document/contents';
 import { SafeError } from './errors';
 import { Pacer } from './pacer';
 import { readSafe } from './read-safe';
-import type { KdbxDevice, OpenedSafe, ProgressListener, Safe, SafeKey } from './types';
+import type { KdbxDevice, OpenedSafe, ProgressListener, SafeKey } from './types';
 import { Keystream } from './xml/keystream';
 import { writeXml } from './xml/write';
 

@@ -1,6 +1,6 @@
 import { fromBase64, toBase64 } from '@exodus/bytes/base64.js';
 import { utf8toStringLoose } from '@exodus/bytes/utf8.js';
-import { type KdbxBinary, ProtectedValue } from 'kdbxweb';
+import { ProtectedValue } from 'kdbxweb';
 
 import { STANDARD_FIELDS } from '../standard-fields';
 import type { Attachment, EntryVersion } from '../types';
