@@ -1,6 +1,6 @@
 import { defineConfig } from '@playwright/test';
 
-import { EXPO_ENVIRONMENT, expoArguments } from './dev/web-app';
+import { EXPO_ENVIRONMENT } from './dev/expo-environment';
 
 // E2E_APP_URL names a bundler that is running already, such as that of `npm run dev`.
 const { E2E_APP_URL, E2E_PORT = '8099' } = process.env;
@@ -8,7 +8,6 @@ const baseURL = E2E_APP_URL ?? `http://localhost:${E2E_PORT}`;
 
 export default defineConfig({
   testDir: 'e2e',
-  globalSetup: './e2e/support/bundle.ts',
   timeout: 180_000,
   expect: { timeout: 20_000 },
   fullyParallel: true,
@@ -30,10 +29,10 @@ export default defineConfig({
   webServer: E2E_APP_URL
     ? undefined
     : {
-        command: `npx expo ${expoArguments(E2E_PORT).join(' ')} --no-dev`,
+        command: `npx expo export --platform web && npx sirv dist --single --quiet --port ${E2E_PORT}`,
         cwd: 'dev',
         env: EXPO_ENVIRONMENT,
-        url: `${baseURL}/status`,
-        timeout: 180_000,
+        url: baseURL,
+        timeout: 900_000,
       },
 });

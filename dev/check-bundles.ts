@@ -4,7 +4,7 @@ import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { gzipSync } from 'node:zlib';
 
-import { EXPO_ENVIRONMENT } from './web-app';
+import { EXPO_ENVIRONMENT } from './expo-environment';
 
 const ROOT = join(__dirname, '..');
 const PLATFORMS = ['ios', 'android'];

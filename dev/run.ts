@@ -9,7 +9,7 @@ import { ensureDatabase } from './database';
 import { issueDemoCode, loadDemoData } from './demo-data';
 import { sampleCodes } from './sample-codes';
 import { startServer, untilServing } from './server-process';
-import { EXPO_ENVIRONMENT, expoArguments } from './web-app';
+import { EXPO_ENVIRONMENT } from './expo-environment';
 import { startWifiLab } from './wifi-lab/lab';
 
 // The same port on each run where possible, because the browser keeps the app's data by port.
@@ -35,7 +35,7 @@ async function run(): Promise<void> {
 
   const expo = spawn(
     process.execPath,
-    [require.resolve('expo/bin/cli'), ...expoArguments(appPort)],
+    [require.resolve('expo/bin/cli'), 'start', '--web', '--localhost', '--port', `${appPort}`],
     {
       cwd: __dirname,
       stdio: ['ignore', 'inherit', 'inherit'],

@@ -59,7 +59,7 @@ test('80 accounts move in, are backed up, and come back on a wiped phone', async
   const backup = await authenticator.backUp(PASSWORD);
 
   const { origin } = new URL(page.url());
-  await page.goto('/status');
+  await page.goto('/metadata.json');
   const browser = await page.context().newCDPSession(page);
   await browser.send('Storage.clearDataForOrigin', { origin, storageTypes: 'all' });
   await page.goto('/authenticator');

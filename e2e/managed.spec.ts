@@ -71,6 +71,7 @@ test('the console’s code, scanned from the Scanner tab, puts the phone in its 
     serverUrl: server.url,
     phone: { platform: 'android', osVersion: '14' },
   });
+  await app.press('Review enrollment');
   await app.press('Agree and enroll');
   await app.press('Enroll anyway');
   await expect(app.text('Report ok')).toBeVisible();

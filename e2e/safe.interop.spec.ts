@@ -4,8 +4,8 @@ import { expect, test } from './support/safe';
 test('acceptance 9: an exported entry reads the same in KeePassXC', async ({ app, safe }) => {
   const typed = {
     Title: 'Café <mail> & "more"',
-    Username: ' sam\t@example.com ',
-    Password: 'p\u0001ä]]>ss\t🔑&amp;',
+    Username: 'sam\t@example.com',
+    Password: ' p\u0001ä]]>ss\t🔑&amp; ',
     URL: 'https://mail.example.com/?a=1&b=2',
     Notes: 'First line\n\tsecond ]]> <!-- 図書館 👩‍👩‍👧 -->',
   };

@@ -79,7 +79,7 @@ test('a setup code goes to Account Edit, filled in', async ({ app, page }) => {
 });
 
 test('an enrollment code goes on to be reviewed', async ({ app, backend, page }) => {
-  await scan(app, backend.enrollmentCode);
+  await scan(app, JSON.stringify(backend.enrollmentCode));
   await app.press('Review enrollment');
   await expect(page).toHaveURL('/managed/enroll');
   expect(backend.enrollments).toEqual([]);

@@ -1,6 +1,6 @@
 import { Consts, Int64, type KdbxHeader, ProtectedValue, VarDictionary } from 'kdbxweb';
 
-import { joinBytes } from '@/core/kdbx/bytes';
+import { joinBytes } from '@/core/bytes';
 import { candidateKeys } from '@/core/kdbx/container/credentials';
 import { encrypt, newHeader } from '@/core/kdbx/container/encrypt';
 import { deriveFileKeys } from '@/core/kdbx/container/file-keys';

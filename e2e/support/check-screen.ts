@@ -14,12 +14,19 @@ const VIEWS = [
   { colorScheme: 'light', viewport: { width: 768, height: 844 } },
 ];
 
-/** Enlarges text as a phone's setting does. Tab labels and screen titles are capped on a phone. */
+/** Enlarges text as a phone's setting does, within the caps that a browser would ignore. */
 function scaleText(scale) {
-  const cap = (node) => (node.closest('[role=tab]') ? 1.15 : node.matches('h1') ? 1.3 : scale);
+  function cap(node) {
+    let fiber = node[Object.keys(node).find((key) => key.startsWith('__reactFiber'))];
+    for (; fiber; fiber = fiber.return) {
+      const { allowFontScaling, maxFontSizeMultiplier } = fiber.memoizedProps ?? {};
+      if (allowFontScaling === false) return 1;
+      if (maxFontSizeMultiplier) return Math.min(scale, maxFontSizeMultiplier);
+    }
+    return scale;
+  }
   const sizes = [...document.querySelectorAll('#root :is([dir=auto], input, textarea)')]
     .map((node) => ({ node, style: getComputedStyle(node) }))
-    .filter(({ style }) => !/ionicons/i.test(style.fontFamily))
     .map(({ node, style }) => [node, parseFloat(style.fontSize), parseFloat(style.lineHeight)]);
   window.unscaleText = sizes.map(([node, size, height]) =>
     node.animate(
@@ -53,7 +60,9 @@ async function seriousViolations(page) {
     .analyze();
   return violations
     .filter(({ impact }) => impact === 'serious' || impact === 'critical')
-    .flatMap(({ id, nodes }) => nodes.map((node) => `${id}: ${node.html.slice(0, 240)}`));
+    .flatMap(({ id, nodes }) =>
+      nodes.map((node) => `${id}: ${node.failureSummary} ${node.html.slice(0, 200)}`),
+    );
 }
 
 async function saveSideBySide(pictures, file) {

@@ -1,9 +1,13 @@
 /** A text in lower case and without accents. */
-export function fold(text: string): string {
-  return text
-    .normalize('NFD')
-    .replace(/[\u0300-\u036f]/g, '')
-    .toLowerCase();
+export function foldText(text: string): string {
+  const lower = text.toLowerCase();
+  // Hermes normalises through the system, which is too slow to ask about every plain text.
+  if (/^[\0-\x7F]*$/.test(lower)) return lower;
+  return lower.normalize('NFD').replace(/[\u0300-\u036F]/g, '');
+}
+
+export function searchTerms(query: string): string[] {
+  return [...new Set(foldText(query).split(/\s+/).filter(Boolean))];
 }
 
 /**
@@ -15,10 +19,10 @@ export function searcher<Item extends object>(
 ): <Found extends Item>(items: Found[], query: string) => Found[] {
   const folded = new WeakMap<Item, string>();
   return (items, query) => {
-    const words = fold(query).split(/\s+/).filter(Boolean);
+    const words = searchTerms(query);
     if (words.length === 0) return items;
     return items.filter((item) => {
-      const text = folded.get(item) ?? fold(textOf(item));
+      const text = folded.get(item) ?? foldText(textOf(item));
       folded.set(item, text);
       return words.every((word) => text.includes(word));
     });

@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 
 import { createLatch } from '@/core/scan/latch';
 import { scannedText } from '@/core/scan/scan-event';
@@ -17,14 +17,21 @@ export function useCameraCodes(isOn: boolean, onCodes: (texts: string[]) => void
   const { clock, system } = useDevice();
   const [latch] = useState(() => createLatch(() => clock.uptime()));
   const [lingering, setLingering] = useState<string | null>(null);
+  const hasReported = useRef(false);
 
   useEffect(() => {
     if (!isOn) return undefined;
     latch.cameraStarted();
-    return () => setLingering(null);
+    hasReported.current = false;
+    return () => {
+      setLingering(null);
+      // The user left without a scan, so whatever they aim at next time is meant.
+      if (!hasReported.current) latch.forget();
+    };
   }, [isOn, latch]);
 
   function report(text: string): void {
+    hasReported.current = true;
     setLingering(null);
     system.hapticTick();
     onCodes([text]);

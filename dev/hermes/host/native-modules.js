@@ -8,6 +8,7 @@ import { fillRandomly, hybridObjects } from './openssl';
 
 const idleModule = { getConstants: () => ({}), addListener() {}, removeListeners() {} };
 const turboModules = {
+  DeviceInfo: { getConstants: () => ({ Dimensions: { window: { width: 390, height: 844 } } }) },
   NativeMicrotasksCxx: { queueMicrotask: globalThis.setImmediate },
   NativePerformanceCxx: null,
   PlatformConstants: { getConstants: () => ({ reactNativeVersion: { major: 0, minor: 86 } }) },

@@ -34,11 +34,18 @@ export const AccountRow = memo(function AccountRow(props: AccountRowProps): Reac
       onEdit={() => router.push(`/accounts/${id}/edit`)}
       onDelete={() => onSheet({ kind: 'delete', account })}
     >
-      {account.type === 'hotp' ? (
-        <CounterCodeRow {...row} code={counterCode} onNext={() => onNextCode(id)} />
-      ) : (
-        <LiveCodeRow {...row} />
-      )}
+      {(isSwiped) =>
+        account.type === 'hotp' ? (
+          <CounterCodeRow
+            {...row}
+            disabled={isSwiped}
+            code={counterCode}
+            onNext={() => onNextCode(id)}
+          />
+        ) : (
+          <LiveCodeRow {...row} disabled={isSwiped} />
+        )
+      }
     </SwipeActions>
   );
 });

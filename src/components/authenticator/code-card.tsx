@@ -15,12 +15,14 @@ export interface CodeRowProps {
   token: Token;
   pinned?: boolean;
   hidden?: boolean;
+  /** Set during a swipe, whose end would otherwise count as a tap and copy the code. */
+  disabled?: boolean;
   onReveal?: () => void;
   /** Reached by a long press, and by a screen reader's actions. */
   onOptions?: () => void;
 }
 
-interface CodeCardProps extends Pick<CodeRowProps, 'token' | 'pinned' | 'onOptions'> {
+interface CodeCardProps extends Pick<CodeRowProps, 'token' | 'pinned' | 'disabled' | 'onOptions'> {
   /** Masked when left out. */
   code?: string;
   /** Small text beside the code. */
@@ -31,7 +33,7 @@ interface CodeCardProps extends Pick<CodeRowProps, 'token' | 'pinned' | 'onOptio
 }
 
 export function CodeCard(props: CodeCardProps): ReactElement {
-  const { token, pinned, code, aside, onPress, onOptions, children } = props;
+  const { token, pinned, disabled, code, aside, onPress, onOptions, children } = props;
   const { t } = useTranslation('authenticator');
   const { title, subtitle, full } = useAccountName()(token);
   const { showsMonogram, codeStyle } = codeLayout(useWindowDimensions(), token.digits);
@@ -46,6 +48,7 @@ export function CodeCard(props: CodeCardProps): ReactElement {
         accessibilityHint={t('row.hint')}
         accessibilityActions={onOptions && [{ name: 'options', label: t('row.options') }]}
         onAccessibilityAction={onOptions}
+        disabled={disabled}
         onLongPress={onOptions}
         onPress={onPress}
         pressedScale={0.98}

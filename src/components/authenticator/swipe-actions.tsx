@@ -34,7 +34,7 @@ interface SwipeActionsProps {
   rowId: string;
   onEdit: () => void;
   onDelete: () => void;
-  children: ReactNode;
+  children: (isSwiped: boolean) => ReactNode;
 }
 
 export function SwipeActions(props: SwipeActionsProps): ReactElement {
@@ -81,7 +81,7 @@ export function SwipeActions(props: SwipeActionsProps): ReactElement {
         </View>
       )}
     >
-      {children}
+      {children(uncovered)}
     </Swipeable>
   );
 }

@@ -6,7 +6,7 @@ import { useWindowDimensions, View } from 'react-native';
 import { Row, SearchField, Sheet, Text } from '@/components/ui';
 import type { Safe, SafeGroup } from '@/core/kdbx/types';
 import { destinationsFor } from '@/core/safe/entries';
-import { foldText } from '@/core/search-text';
+import { foldText } from '@/core/search';
 import { useGroupNames } from '@/hooks/use-group-names';
 
 /** With more than this, the groups get a search field and a virtualised list. */

@@ -10,6 +10,8 @@ export interface Latch {
    */
   see(text: string): 'new' | 'held' | 'lingering';
   cameraStarted(): void;
+  /** Makes every code new again. */
+  forget(): void;
 }
 
 /** A camera reports a code several times a second. This makes one scan of it. */
@@ -22,6 +24,7 @@ export function createLatch(now: () => number): Latch {
       inView.set(text, { until: now() + GONE_AFTER_MS, state: state ?? 'held' });
       return state ?? 'new';
     },
+    forget: () => inView.clear(),
     cameraStarted() {
       const until = now() + START_UP_MS + GONE_AFTER_MS;
       for (const code of inView.keys()) inView.set(code, { until, state: 'lingering' });

@@ -9,16 +9,6 @@ export interface GcmMessage {
   associatedData?: Uint8Array;
 }
 
-export function joinBytes(...parts: Uint8Array[]): Uint8Array {
-  const joined = new Uint8Array(parts.reduce((length, part) => length + part.length, 0));
-  let offset = 0;
-  for (const part of parts) {
-    joined.set(part, offset);
-    offset += part.length;
-  }
-  return joined;
-}
-
 export function encryptGcm(message: GcmMessage): Promise<Uint8Array> {
   return runGcm('encrypt', message);
 }

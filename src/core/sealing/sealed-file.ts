@@ -1,10 +1,11 @@
 import { utf8fromString } from '@exodus/bytes/utf8.js';
 import { Mutex } from 'async-mutex';
 
+import { joinBytes } from '@/core/bytes';
 import { DurableFile, type FilePlace } from '@/core/storage/durable-file';
 import type { Device } from '@/device/device';
 
-import { decryptGcm, encryptGcm, joinBytes, NONCE_LENGTH, splitNonce } from './aes-gcm';
+import { decryptGcm, encryptGcm, NONCE_LENGTH, splitNonce } from './aes-gcm';
 import { establishKey, type KeyHolder, readKey } from './keychain-key';
 
 export interface SealedFormat extends FilePlace {
@@ -89,7 +90,8 @@ export class SealedFile<Value> {
     const associatedData = Uint8Array.of(this.format.version);
     const nonce = this.device.cryptography.randomBytes(NONCE_LENGTH);
     const data = utf8fromString(JSON.stringify(value));
-    return joinBytes(associatedData, nonce, await encryptGcm({ key, nonce, data, associatedData }));
+    const encrypted = await encryptGcm({ key, nonce, data, associatedData });
+    return joinBytes([associatedData, nonce, encrypted]);
   }
 
   private async unseal(key: Uint8Array, bytes: Uint8Array): Promise<Value> {

@@ -1,3 +1,4 @@
+import { sameBytes } from '@/core/bytes';
 import type { Files } from '@/device/files';
 
 import { fileName, type NumberedFile, numberedFiles } from './generation-names';
@@ -6,13 +7,6 @@ const STAGED = 'tmp';
 /** An empty file saying that the generations below its number must go, even after a crash. */
 const FLOOR = 'floor';
 const GENERATIONS_KEPT = 2;
-
-function sameBytes(a: Uint8Array, b: Uint8Array): boolean {
-  const { length } = a;
-  if (length !== b.length) return false;
-  for (let at = 0; at < length; at++) if (a[at] !== b[at]) return false;
-  return true;
-}
 
 /** The single steps of the save protocol. The caller runs one at a time. */
 export class Generations {

@@ -4,7 +4,8 @@ import { utf8toString } from '@exodus/bytes/utf8.js';
 import { z } from 'zod';
 
 import { readToken } from '@/core/otp/token';
-import { decryptGcm, joinBytes, KEY_LENGTH } from '@/core/sealing/aes-gcm';
+import { joinBytes } from '@/core/bytes';
+import { decryptGcm, KEY_LENGTH } from '@/core/sealing/aes-gcm';
 
 import { passwordBytes } from '../decryption';
 import { type ExportContents, type ExportFile, ImportError, type Unlock } from '../export-file';
@@ -90,5 +91,5 @@ function decrypt(
   ciphertext: Uint8Array,
   { nonce, tag }: z.infer<typeof gcmSchema>,
 ): Promise<Uint8Array | null> {
-  return decryptGcm({ key, nonce: fromHex(nonce), data: joinBytes(ciphertext, fromHex(tag)) });
+  return decryptGcm({ key, nonce: fromHex(nonce), data: joinBytes([ciphertext, fromHex(tag)]) });
 }

@@ -1,5 +1,6 @@
 import { BinaryStream, ByteUtils, Consts, HashedBlockTransform, HmacBlockTransform } from 'kdbxweb';
 
+import { sameBytes } from '@/core/bytes';
 import type { Codecs } from '@/device/codecs';
 
 import { required, SafeError } from '../errors';
@@ -7,7 +8,6 @@ import { MAX_CONTENT_BYTES } from '../limits';
 import type { Pacer } from '../pacer';
 import { Keystream } from '../xml/keystream';
 import { XmlSource } from '../xml/source';
-import { sameBytes } from '../bytes';
 import { applyCipher } from './cipher';
 import { type Envelope, newContext, uint32At } from './envelope';
 import { type FileKeys, signHeader } from './file-keys';

@@ -8,12 +8,12 @@ import {
   VarDictionary,
 } from 'kdbxweb';
 
+import { joinBytes } from '@/core/bytes';
 import type { Codecs } from '@/device/codecs';
 
 import { required, SafeError } from '../errors';
 import { MAX_CONTENT_BYTES, MAX_FILE_BYTES } from '../limits';
 import type { WrittenXml } from '../xml/write';
-import { joinBytes } from '../bytes';
 import { applyCipher } from './cipher';
 import { newContext, readHeader } from './envelope';
 import { type FileKeys, signHeader } from './file-keys';

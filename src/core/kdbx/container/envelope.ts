@@ -9,13 +9,15 @@ import {
   KdbxHeader,
 } from 'kdbxweb';
 
+import { sameBytes } from '@/core/bytes';
+
 import { SafeError } from '../errors';
 import { MAX_FILE_BYTES } from '../limits';
-import { sameBytes } from '../bytes';
 import { checkCipher } from './cipher';
 import { checkKdf } from './kdf';
 
 const HASH_BYTES = 32;
+const SIGNATURE_AND_VERSION_BYTES = 12;
 
 /** What a file shows without its password. */
 export interface Envelope {
@@ -61,7 +63,10 @@ export function readHeader(stream: BinaryStream): KdbxHeader {
     return KdbxHeader.read(stream, newContext());
   } catch (error) {
     const isVersion = error instanceof KdbxError && error.code === Consts.ErrorCodes.InvalidVersion;
-    throw new SafeError(isVersion ? 'unsupportedVersion' : 'damaged');
+    // Past the signatures, the same error is about a part of the header, not about the file.
+    throw new SafeError(
+      isVersion && stream.pos <= SIGNATURE_AND_VERSION_BYTES ? 'unsupportedVersion' : 'damaged',
+    );
   }
 }
 

@@ -1,7 +1,8 @@
 import { ByteUtils, CryptoEngine, HmacBlockTransform, Int64, type KdbxHeader } from 'kdbxweb';
 
+import { joinBytes } from '@/core/bytes';
+
 import { required } from '../errors';
-import { joinBytes } from '../bytes';
 import { compositeKey, type MasterKey } from './credentials';
 import { type KdfTools, transformKey } from './kdf';
 

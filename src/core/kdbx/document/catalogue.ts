@@ -1,4 +1,4 @@
-import { foldText, searchTerms } from '@/core/search-text';
+import { foldText, searchTerms } from '@/core/search';
 
 import { STANDARD_FIELDS } from '../standard-fields';
 import type { EntrySummary, SafeGroup } from '../types';

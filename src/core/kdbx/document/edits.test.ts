@@ -54,7 +54,8 @@ test('an edit keeps the old version, and whatever it does not name', async () =>
   expect(edited.history(old.uuid)).toMatchObject([
     { password: old.password, modifiedAt: old.modifiedAt },
   ]);
-  expect(edited.entries[0]).toBe(safe.entries[0]);
+  const isOther = ({ uuid }) => uuid !== old.uuid;
+  expect(edited.entries.find(isOther)).toBe(safe.entries.find(isOther));
 });
 
 test('saving a form without a change is no edit', async () => {

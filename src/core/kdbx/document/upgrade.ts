@@ -11,20 +11,16 @@ import {
   childText,
   isTrue,
   type Origin,
-  textOf,
   withChild,
-  withChildren,
   withoutChildren,
   type XmlElement,
 } from '../xml/element';
-import { PackedEntry } from '../xml/parse';
 import { attributesOf } from '../xml/syntax';
-import { upgradeTime } from '../xml/time';
 import { inlineBytes } from './read-entry';
 
 /**
- * Turns the XML of KDBX 3 into that of KDBX 4: the header's hash is checked and dropped, the
- * attachments move into `origin`, and times become binary. Packed entries change as they are written.
+ * Turns the XML of KDBX 3 into that of KDBX 4: the header's hash is checked and dropped, and the
+ * attachments move into `origin`. Times become binary as they are parsed or, if packed, written.
  */
 export async function upgradeDocument(
   document: XmlElement,
@@ -52,17 +48,5 @@ export async function upgradeDocument(
   await origin.binaries.computeHashes();
 
   const upgradedMeta = withoutChildren(withoutChildren(meta, 'HeaderHash'), 'Binaries');
-  return withChild(document, withBinaryTimes(withChild(file, upgradedMeta)));
-}
-
-function withBinaryTimes(parent: XmlElement): XmlElement {
-  if (parent instanceof PackedEntry || parent.secret || parent.ref) return parent;
-  if (/(Time|Changed)$/.test(parent.name)) {
-    const time = upgradeTime(textOf(parent));
-    return time === textOf(parent) ? parent : withChildren(parent, [time]);
-  }
-  const children = parent.children.map((node) =>
-    typeof node === 'string' ? node : withBinaryTimes(node),
-  );
-  return { ...parent, children };
+  return withChild(document, withChild(file, upgradedMeta));
 }

@@ -26,7 +26,7 @@ const EDITS = {
     }),
   add: (safe, { group, text }) => safe.addEntries(group, [{ title: text, password: text }]).safe,
   move: (safe, { entry, group }) => safe.move(entry, group),
-  recycle: (safe, { entry }) => (safe.entry(entry).inRecycleBin ? safe : safe.remove(entry)),
+  recycle: (safe, { entry }) => (safe.entry(entry)?.inRecycleBin ? safe : safe.remove(entry)),
   restore: (safe, { entry }) => safe.restore(entry),
   revert: (safe, { entry }) => (safe.history(entry)[0] ? safe.restoreVersion(entry, 0) : safe),
   addGroup: (safe, { group, text }) => safe.addGroup(group, text).safe,

@@ -1,7 +1,7 @@
 import { required } from '../errors';
 import { MAX_XML_DEPTH } from '../limits';
 import type { Pacer } from '../pacer';
-import { child, isTrue, textOf, type XmlElement, type XmlNode } from './element';
+import { child, isTrue, textOf, withChildren, type XmlElement, type XmlNode } from './element';
 import type { EntryBytes } from './entry-bytes';
 import { maskedSecret } from './secret';
 import { XmlSource } from './source';
@@ -16,6 +16,7 @@ import {
   START_TAG,
 } from './syntax';
 import { fitsXml, unescapeText } from './text';
+import { upgradeTime } from './time';
 
 const SLICE_BYTES = 64 * 1024;
 
@@ -164,7 +165,8 @@ class Parser {
 
   private close(endTag: string): void {
     const { name, startTag, attributes, children } = this.current;
-    const element = { name, startTag, endTag, children };
+    const written = { name, startTag, endTag, children };
+    const element = this.source.origin.isKdbx3 ? withBinaryTime(written) : written;
     this.current = required(this.ancestors.pop());
     this.current.children.push(attributes ? this.interpret(element, attributes) : element);
   }
@@ -183,4 +185,10 @@ class Parser {
     this.offset += secret.size;
     return { ...element, children: [], secret };
   }
+}
+
+function withBinaryTime(element: XmlElement): XmlElement {
+  if (!/(Time|Changed)$/.test(element.name)) return element;
+  const time = upgradeTime(textOf(element));
+  return time === textOf(element) ? element : withChildren(element, [time]);
 }

@@ -1,9 +1,9 @@
 import { utf8fromStringLoose } from '@exodus/bytes/utf8.js';
 import type { KdbxBinaryWithHash } from 'kdbxweb';
 
+import { joinBytes } from '@/core/bytes';
 import type { Codecs } from '@/device/codecs';
 
-import { joinBytes } from '../bytes';
 import { binaryOf, type BinaryRef, type XmlElement, type XmlNode } from './element';
 import { EntryBytes } from './entry-bytes';
 import type { Keystream } from './keystream';

@@ -7,8 +7,3 @@ export const EXPO_ENVIRONMENT = {
   EXPO_NO_METRO_LAZY: '1',
   BROWSER: 'none',
 };
-
-/** Expo's arguments for serving the dev entry. Run them in this folder. */
-export function expoArguments(port: number | string): string[] {
-  return ['start', '--web', '--localhost', '--port', String(port)];
-}
