@@ -1,6 +1,12 @@
 require('react-native-gesture-handler/jestSetup');
 require('@testing-library/react-native').configure({ asyncUtilTimeout: 60_000 });
 
+// A phone has no Node Buffer. Seeing one, this library takes Expo's TextDecoder for Node's.
+const { Buffer } = globalThis;
+globalThis.Buffer = undefined;
+require('@exodus/bytes/hex.js');
+globalThis.Buffer = Buffer;
+
 jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock'));
 jest.mock('react-native-keyboard-controller', () =>
   require('react-native-keyboard-controller/jest'),

@@ -8,6 +8,9 @@ import { fillRandomly, hybridObjects } from './openssl';
 
 const idleModule = { getConstants: () => ({}), addListener() {}, removeListeners() {} };
 const turboModules = {
+  Appearance: { ...idleModule, getColorScheme: () => 'light' },
+  AccessibilityManager: { getCurrentReduceMotionState() {} },
+  AppState: { ...idleModule, getCurrentAppState() {} },
   DeviceInfo: { getConstants: () => ({ Dimensions: { window: { width: 390, height: 844 } } }) },
   NativeMicrotasksCxx: { queueMicrotask: globalThis.setImmediate },
   NativePerformanceCxx: null,
@@ -20,6 +23,7 @@ Object.assign(globalThis, {
   nativeLoggingHook: (message) => print(message),
   __turboModuleProxy: (name) => (name in turboModules ? turboModules[name] : idleModule),
   nativeModuleProxy: {},
+  nativeFabricUIManager: {},
   NitroModulesProxy: { version: nitroVersion, createHybridObject: (name) => hybridObjects[name]() },
   expo: {
     modules: {

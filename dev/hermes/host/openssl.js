@@ -85,7 +85,11 @@ export const hybridObjects = {
     },
   }),
   Utils: () => ({
-    bufferToString: (buffer, encoding, start, end) =>
-      new TextDecoder(encoding, { ignoreBOM: true }).decode(view(buffer).subarray(start, end)),
+    bufferToString(buffer, encoding, start, end) {
+      const bytes = view(buffer).subarray(start, end);
+      return encoding === 'latin1'
+        ? Array.from(bytes, (byte) => String.fromCharCode(byte)).join('')
+        : new TextDecoder(encoding, { ignoreBOM: true }).decode(bytes);
+    },
   }),
 };
