@@ -1,5 +1,6 @@
 import { join } from 'node:path';
 
+import { fireEvent, screen } from '@testing-library/react-native';
 import { renderRouter } from 'expo-router/testing-library';
 
 import { DeviceContext } from '@/hooks/use-device';
@@ -13,4 +14,8 @@ export function renderApp(device, initialUrl = '/', { firstRun = false } = {}) {
     initialUrl,
     wrapper: ({ children }) => <DeviceContext value={device}>{children}</DeviceContext>,
   });
+}
+
+export async function press(name, role = 'button') {
+  fireEvent.press(await screen.findByRole(role, { name }));
 }

@@ -1,16 +1,13 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 
 import { historyStore } from '@/stores/history.store';
 import { scanStore } from '@/stores/scan.store';
 
 import { createMemoryPhone } from '../../../dev/stand-ins/memory-phone';
-import { renderApp } from '../../../dev/testing/render-app';
+import { press, renderApp } from '../../../dev/testing/render-app';
 
 const WIFI = 'WIFI:T:WPA;S:Harbour;P:tide-pool-555;;';
-
-const press = async (name, role = 'button') =>
-  fireEvent.press(await screen.findByRole(role, { name }));
 
 function openScanner(conditions) {
   const phone = createMemoryPhone({ platform: Platform.OS, ...conditions });

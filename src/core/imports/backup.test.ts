@@ -1,0 +1,20 @@
+import fc from 'fast-check';
+
+import { anyToken, SEEDED } from '@/core/otp/testing/arbitraries';
+
+import { nodeDevice } from '../../../dev/node-device';
+import { createBackup } from './backup';
+import { readExport } from './read-export';
+
+test('a backup gives back any accounts with their order, pins and counters', async () => {
+  const accounts = fc
+    .sample(anyToken, SEEDED)
+    .map((each, at) => ({ ...each, pinned: at % 7 === 0 }));
+  const password = 'a backup password';
+  const file = await readExport(
+    await createBackup(nodeDevice, { accounts, name: 'Codes', password }),
+  );
+
+  await expect(file.unlock({ password: 'wrong' }, nodeDevice)).rejects.toThrow('wrongPassword');
+  expect(await file.unlock({ password }, nodeDevice)).toMatchObject({ accounts, skipped: [] });
+});
