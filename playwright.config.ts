@@ -25,6 +25,7 @@ export default defineConfig({
   projects: [
     { name: 'app', testMatch: '*.spec.ts', testIgnore: '*.interop.spec.ts' },
     { name: 'interop', testMatch: '*.interop.spec.ts' },
+    { name: 'timings', testMatch: '*.timings.ts' },
   ],
   webServer: E2E_APP_URL
     ? undefined

@@ -21,12 +21,15 @@ export const test = base.extend({
     },
     { scope: 'worker' },
   ],
+  v8Flags: ['', { scope: 'worker', option: true }],
+
   launchOptions: [
-    ({ cameraFile }, provide) =>
+    ({ cameraFile, v8Flags }, provide) =>
       provide({
         executablePath: findChromium(),
         args: [
           ...cameraFile.chromiumArguments,
+          `--js-flags=${v8Flags}`,
           '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE localhost, EXCLUDE 127.0.0.1',
         ],
       }),
