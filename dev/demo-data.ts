@@ -7,7 +7,7 @@ import type { Rating } from '../server/src/threats/entry';
 import { addEntry } from '../server/src/threats/lists';
 
 /** On names that are reserved for testing, so that no real site is accused. */
-export const demoThreats: (Rating & { host: string; path?: string })[] = [
+const demoThreats: (Rating & { host: string; path?: string })[] = [
   { host: 'bad.test', verdict: 'malicious', category: 'phishing' },
   { host: 'secure-login.test', verdict: 'malicious', category: 'phishing' },
   { host: 'files.test', path: '/invoice.exe', verdict: 'malicious', category: 'malware' },

@@ -95,6 +95,7 @@ for (const count of [1500, 15_000]) {
       // As long as it takes to type it.
       await app.field('Notes').pressSequentially('A new note', { delay: 400 });
       await stopwatch.time('save', 'Saved', () => app.press('Save'));
+      await page.waitForURL('/safe/entry?*');
     }
   });
 }

@@ -5,7 +5,7 @@ import { z } from 'zod';
 
 /** An HTTP status, a connection that is cut, or one that is never answered. */
 const failureSchema = z.union([z.int().min(400).max(599), z.enum(['drop', 'hang'])]).nullable();
-export type Failure = z.infer<typeof failureSchema>;
+type Failure = z.infer<typeof failureSchema>;
 
 export const backendSettingsSchema = z.strictObject({
   /** By exact host; any other is safe and unlisted. A `host` here answers for the wrong host. */
@@ -38,7 +38,7 @@ export const defaultBackendSettings: BackendSettings = {
 };
 
 /** The body is kept as it was sent, so that a test can see fields that should not be there. */
-export interface RecordedRequest {
+interface RecordedRequest {
   body: unknown;
   authorization?: string;
 }

@@ -39,7 +39,7 @@ export async function packSafe(xml: string, options: PackOptions = {}): Promise<
   setKdfValue(header, 'R', 1);
   adjustHeader?.(header);
 
-  const keystream = await Keystream.of(header);
+  const keystream = await Keystream.of(header, nodeDevice.cryptography);
   let offset = 0;
   const masked = xml.replace(/«([\da-f]*)»/g, (_, hex: string) => {
     const bytes = Buffer.from(hex, 'hex');
@@ -58,5 +58,5 @@ export async function packSafe(xml: string, options: PackOptions = {}): Promise<
     pacer: new Pacer(Infinity),
   });
   const appendTo = (start: ArrayBuffer): Uint8Array => joinBytes([start, Buffer.from(masked)]);
-  return encrypt({ appendTo, binaries }, header, keys, nodeDevice.codecs);
+  return encrypt({ appendTo, binaries }, header, keys, nodeDevice);
 }

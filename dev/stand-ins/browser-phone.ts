@@ -9,6 +9,7 @@ import { browserChooser } from './browser/chooser';
 import { mirrorClipboard } from './browser/clipboard';
 import { browserCodecs } from './browser/codecs';
 import { keepAcrossReloads, keepFile, restoreDisk, restorePhoneStore } from './browser/storage';
+import { wasmCryptography } from './cryptography';
 import { createPhone, type PhoneControls } from './phone';
 import type { Conditions, PhoneStore } from './phone-state';
 
@@ -55,6 +56,7 @@ export async function createBrowserPhone({
     backend: { url, allowLoopbackHttp: true },
     camera: await withWebcam(store, parts.camera),
     codecs: browserCodecs,
+    cryptography: wasmCryptography,
     files: keepAcrossReloads(parts.files, disk),
     preferences: AsyncStorage,
   };

@@ -1,3 +1,4 @@
+import { chacha20 } from '@noble/ciphers/chacha.js';
 import { argon2d, argon2id, scrypt } from 'hash-wasm';
 
 import type { Cryptography } from '@/device/cryptography';
@@ -16,4 +17,12 @@ export const wasmCryptography: Cryptography = {
     }),
   scrypt: ({ cost, keyLength, ...request }) =>
     scrypt({ ...request, costFactor: cost, hashLength: keyLength, outputType: 'binary' }),
+  chacha20(key, nonce) {
+    let done = 0;
+    return (bytes) => {
+      const output = chacha20(key, nonce, bytes, undefined, done / 64);
+      done += bytes.length;
+      return output;
+    };
+  },
 };

@@ -4,6 +4,7 @@ import type { Preferences } from '@/device/preferences';
 import { Disk } from './disk';
 import type { AppProcess } from './lifecycle';
 import { nodeCodecs } from './node-codecs';
+import { nodeCryptography } from './node-cryptography';
 import { createPhone, type PhoneControls } from './phone';
 import { type Conditions, createPhoneStore, type PhoneStore } from './phone-state';
 import type { Chooser, NamedFile, Photo } from './pickers';
@@ -69,6 +70,7 @@ export function createMemoryPhone({
       ...parts,
       backend,
       codecs: { ...nodeCodecs },
+      cryptography: { ...nodeCryptography },
       preferences: createPreferences(store, preferences, app),
     };
   }

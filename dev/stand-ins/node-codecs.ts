@@ -19,7 +19,7 @@ export const nodeCodecs: Codecs = {
   async gunzip(bytes, maxOutputLength) {
     // Output that fits one chunk is not copied, and gzip's last four bytes state its size.
     const statedSize = asBuffer(bytes).readUInt32LE(bytes.length - 4);
-    const chunkSize = Math.min(statedSize, maxOutputLength) + constants.Z_DEFAULT_CHUNK;
+    const chunkSize = Math.max(Math.min(statedSize, maxOutputLength), constants.Z_DEFAULT_CHUNK);
     return plain(await promisify(gunzip)(bytes, { chunkSize, maxOutputLength }));
   },
   decodeUtf8: (bytes) => asBuffer(bytes).toString('utf8'),

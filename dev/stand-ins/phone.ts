@@ -3,7 +3,6 @@ import type { Device } from '@/device/device';
 import { type CameraControls, createCameraFeed } from './camera';
 import { type ClipboardControls, createClipboard } from './clipboard';
 import { type ClockControls, createClock } from './clock';
-import { wasmCryptography } from './cryptography';
 import type { Disk } from './disk';
 import { createFiles } from './files';
 import { createKeychain, dropKeychainItems } from './keychain';
@@ -48,7 +47,10 @@ interface Surroundings {
 interface Phone {
   controls: PhoneControls;
   /** Kills the running app, if any. The caller adds the parts in which Node and a browser differ. */
-  launch(): { app: AppProcess; parts: Omit<Device, 'backend' | 'codecs' | 'preferences'> };
+  launch(): {
+    app: AppProcess;
+    parts: Omit<Device, 'backend' | 'codecs' | 'cryptography' | 'preferences'>;
+  };
 }
 
 /** Wires up the stand-ins that the memory phone and the browser phone share. */
@@ -89,7 +91,6 @@ export function createPhone(phone: PhoneStore, { disk, chooser, wifiLabUrl }: Su
         camera: { permission: createPermission(phone, systemUi, 'cameraPermission'), Preview },
         clipboard,
         clock,
-        cryptography: { ...wasmCryptography },
         documents: createDocuments(phone, systemUi, chooser),
         files: createFiles(phone, disk, app),
         keychain: createKeychain(phone, screenLock, app),

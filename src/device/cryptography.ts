@@ -1,4 +1,4 @@
-export interface Argon2Request {
+interface Argon2Request {
   variant: 'argon2d' | 'argon2id';
   password: Uint8Array;
   salt: Uint8Array;
@@ -8,7 +8,7 @@ export interface Argon2Request {
   keyLength: number;
 }
 
-export interface ScryptRequest {
+interface ScryptRequest {
   password: Uint8Array;
   salt: Uint8Array;
   cost: number;
@@ -23,4 +23,6 @@ export interface Cryptography {
   /** Version 0x13 only. */
   argon2(request: Argon2Request): Promise<Uint8Array>;
   scrypt(request: ScryptRequest): Promise<Uint8Array>;
+  /** As in RFC 8439, from block 0. Each call goes on from the last, which took whole blocks. */
+  chacha20(key: Uint8Array, nonce: Uint8Array): (bytes: Uint8Array) => Uint8Array;
 }

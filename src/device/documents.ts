@@ -1,4 +1,4 @@
-export type DocumentPick =
+type DocumentPick =
   | { outcome: 'picked'; name: string; bytes: Uint8Array }
   | { outcome: 'tooLarge' }
   | { outcome: 'cancelled' };

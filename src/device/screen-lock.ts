@@ -1,4 +1,4 @@
-export type OwnerProof = 'confirmed' | 'refused' | 'noPasscode';
+type OwnerProof = 'confirmed' | 'refused' | 'noPasscode';
 
 /** The phone's own passcode, face or fingerprint check. */
 export interface ScreenLock {

@@ -10,7 +10,7 @@ import { backendStore } from './backend.store';
 import { managedStore } from './managed.store';
 import { perDevice } from './per-device';
 
-export type EnrollRejection =
+type EnrollRejection =
   CodeProblem | Refusal['error'] | 'several' | 'refused' | 'bound' | 'unavailable';
 
 export interface EnrollQuestion {

@@ -2,7 +2,7 @@ import { createStore } from 'zustand';
 
 import { perDevice } from './per-device';
 
-export interface Toast {
+interface Toast {
   message: string;
   tone: 'good' | 'danger' | 'info';
   action?: { label: string; onPress: () => void };

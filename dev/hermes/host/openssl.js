@@ -1,6 +1,7 @@
 // Plays the C++ half of react-native-quick-crypto. Its real JavaScript runs on top, and so decides
 // which Web Crypto calls work. Like the C++, these take an ArrayBuffer and no view of one.
 import { cbc, gcm } from '@noble/ciphers/aes.js';
+import { chacha20 } from '@noble/ciphers/chacha.js';
 import { argon2d, argon2id } from '@noble/hashes/argon2.js';
 import { hmac } from '@noble/hashes/hmac.js';
 import { sha1 } from '@noble/hashes/legacy.js';
@@ -29,7 +30,20 @@ function createDigest() {
   };
 }
 
+function createChaCha20(key, iv) {
+  if (iv.byteLength !== 16) throw new Error('ChaCha20 IV must be 16 bytes');
+  let block = new DataView(iv).getUint32(0, true);
+  return {
+    update(data) {
+      const output = chacha20(view(key), view(iv).slice(4), view(data), undefined, block);
+      block += data.byteLength / 64;
+      return toBuffer(output);
+    },
+  };
+}
+
 function createCipher({ isCipher, cipherType, cipherKey, iv }) {
+  if (cipherType === 'chacha20') return createChaCha20(cipherKey, iv);
   const mode = { cbc, gcm }[cipherType.slice(-3)];
   let input, associatedData;
   let tag = new Uint8Array();
@@ -60,7 +74,9 @@ export function fillRandomly(bytes) {
 export const hybridObjects = {
   Hash: createDigest,
   Hmac: createDigest,
-  Cipher: () => ({}),
+  Cipher: () => ({
+    getCipherInfo: (name) => ({ chacha20: { keyLength: 32, ivLength: 16 } })[name],
+  }),
   CipherFactory: () => ({ createCipher }),
   KeyObjectHandle() {
     let key;

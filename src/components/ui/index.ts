@@ -1,5 +1,5 @@
 export { ActionSheet, type SheetAction } from './action-sheet';
-export { Badge, type BadgeProps } from './badge';
+export { Badge } from './badge';
 export { BrandFill, BrandMark } from './brand';
 export { Button, IconButton } from './button';
 export { Card, CARD_SURFACE } from './card';
@@ -22,5 +22,5 @@ export { SheetHost } from './sheet-host';
 export { BusyView, MessageView, StatusCard } from './status';
 export { Stepper } from './stepper';
 export { Text } from './text';
-export { IconTile, Monogram } from './tile';
+export { Monogram } from './tile';
 export { Touchable } from './touchable';

@@ -27,7 +27,7 @@ export interface ExportContents {
   missingCodes: number[];
 }
 
-export interface ExportCredentials {
+interface ExportCredentials {
   password: string;
   keyFile?: Uint8Array;
 }

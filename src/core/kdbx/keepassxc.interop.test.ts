@@ -104,9 +104,9 @@ test('any pasted text opens in KeePassXC, and passwords come back from it unchan
     })),
   );
   const back = (await open(rewritten(await key.encrypt(added.safe)))).safe;
-  // KeePassXC ends a protected value at its first NUL.
+  // KeePassXC ends a protected value at its first NUL, and drops a byte order mark before it.
   expect(added.uuids.map((uuid) => back.entry(uuid).password)).toEqual(
-    texts.map((text) => text.split('\0')[0]),
+    texts.map((text) => text.replace(/^\uFEFF|\0[^]*/g, '')),
   );
 });
 

@@ -29,7 +29,7 @@ export async function readSafe(
       onProgress: (fraction) => report('derivingKey', fraction),
     });
     try {
-      if (!(await keysFit(envelope, keys))) continue;
+      if (!(await keysFit(envelope, keys, device.cryptography))) continue;
       return { safe: await readContents(device, envelope, keys, pacer, report), masterKey };
     } finally {
       wipeFileKeys(keys);
@@ -46,7 +46,7 @@ async function readContents(
   report: Report,
 ): Promise<Safe> {
   report('decrypting', null);
-  const xml = await decrypt(envelope, keys, device.codecs, pacer);
+  const xml = await decrypt(envelope, keys, device);
   const { origin } = xml;
   report('reading', 0);
   const parsed = await parseXml(xml, pacer, (done) => report('reading', done / 2));

@@ -51,7 +51,7 @@ export function createSafeKey(device: KdbxDevice, key: MasterKey, settings: Kdbx
     const pacer = new Pacer(BACKGROUND_SLICE_MS);
     const tools = { cryptography: device.cryptography, pacer };
     const keys = deriveFileKeys(borrowed, header, tools).finally(() => wipeKey(borrowed));
-    return { header, keys, keystream: Keystream.of(header), pacer };
+    return { header, keys, keystream: Keystream.of(header, device.cryptography), pacer };
   }
 
   const passwordDigest = (): string => borrowKey().passwordHash?.toBase64() ?? '';
@@ -91,7 +91,7 @@ export function createSafeKey(device: KdbxDevice, key: MasterKey, settings: Kdbx
       const keys = await save.keys;
       try {
         const xml = writeXml(assemble(contentsOf(safe)), await save.keystream, device.codecs);
-        return await encrypt(xml, save.header, keys, device.codecs);
+        return await encrypt(xml, save.header, keys, device);
       } finally {
         wipeFileKeys(keys);
       }

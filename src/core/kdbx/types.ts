@@ -46,9 +46,7 @@ export interface SafeEntry extends EntryVersion, EntryPlace {
 
 /** A row of a list. References are resolved, except those to a password. */
 export interface EntrySummary
-  extends
-    EntryPlace,
-    Pick<EntryVersion, 'title' | 'username' | 'url' | 'tags' | 'expiresAt' | 'modifiedAt'> {}
+  extends EntryPlace, Pick<EntryContent, 'title' | 'username' | 'url' | 'tags' | 'expiresAt'> {}
 
 export interface SafeGroup {
   uuid: string;

@@ -1,5 +1,5 @@
 import { getRandomValues } from 'expo-crypto';
-import { argon2, scrypt } from 'react-native-quick-crypto';
+import { argon2, createCipheriv, scrypt } from 'react-native-quick-crypto';
 
 import type { Cryptography } from '../cryptography';
 
@@ -29,5 +29,10 @@ export const cryptography: Cryptography = {
     // What OpenSSL needs. The default limit of 32 MiB is just too small for an Aegis vault.
     const maxmem = 128 * r * (N + p + 2);
     return derive((done) => scrypt(password, salt, keyLength, { N, r, p, maxmem }, done));
+  },
+  chacha20(key, nonce) {
+    // OpenSSL takes the block counter in front of the nonce.
+    const cipher = createCipheriv('chacha20', key, Uint8Array.of(0, 0, 0, 0, ...nonce));
+    return (bytes) => new Uint8Array(cipher.update(bytes));
   },
 };

@@ -1,15 +1,14 @@
-import { ByteUtils, ChaCha20, Consts, CryptoEngine, type KdbxHeader } from 'kdbxweb';
+import { ByteUtils, Consts, CryptoEngine, type KdbxHeader } from 'kdbxweb';
+
+import type { Cryptography } from '@/device/cryptography';
 
 import { required, SafeError } from '../errors';
-import type { Pacer } from '../pacer';
 
 const TWOFISH = 'rWjyn1dvS7mjatR6+WU0bA==';
 const IV_BYTES = new Map<string, number>([
   [Consts.CipherId.Aes, 16],
   [Consts.CipherId.ChaCha20, 12],
 ]);
-/** Whole 64-byte blocks, so that each slice goes on where the last one ended. */
-const CHACHA_SLICE_BYTES = 16 * 1024;
 
 export function checkCipher(header: KdbxHeader): void {
   const { id } = required(header.dataCipherUuid);
@@ -22,7 +21,7 @@ export async function applyCipher(
   header: KdbxHeader,
   key: ArrayBuffer,
   data: ArrayBuffer | Uint8Array,
-  pacer?: Pacer,
+  cryptography: Cryptography,
 ): Promise<ArrayBuffer> {
   const iv = required(header.encryptionIV);
   const input = ByteUtils.arrayToBuffer(data);
@@ -32,12 +31,6 @@ export async function applyCipher(
     return aes[direction](input, iv);
   }
 
-  const chacha = new ChaCha20(new Uint8Array(key), new Uint8Array(iv));
-  const output = new Uint8Array(input.byteLength);
-  for (let offset = 0; offset < output.length; offset += CHACHA_SLICE_BYTES) {
-    const slice = new Uint8Array(input).subarray(offset, offset + CHACHA_SLICE_BYTES);
-    output.set(chacha.encrypt(slice), offset);
-    await pacer?.pauseIfDue();
-  }
-  return output.buffer;
+  const chacha = cryptography.chacha20(new Uint8Array(key), new Uint8Array(iv));
+  return ByteUtils.arrayToBuffer(chacha(new Uint8Array(input)));
 }

@@ -2,22 +2,27 @@ import { BinaryStream, ByteUtils, Consts, HashedBlockTransform, HmacBlockTransfo
 
 import { sameBytes } from '@/core/bytes';
 import type { Codecs } from '@/device/codecs';
+import type { Cryptography } from '@/device/cryptography';
 
 import { required, SafeError } from '../errors';
 import { MAX_CONTENT_BYTES } from '../limits';
-import type { Pacer } from '../pacer';
+import type { KdbxDevice } from '../types';
 import { Keystream } from '../xml/keystream';
 import { XmlSource } from '../xml/source';
 import { applyCipher } from './cipher';
 import { type Envelope, newContext, uint32At } from './envelope';
 import { type FileKeys, signHeader } from './file-keys';
 
-export async function keysFit(envelope: Envelope, keys: FileKeys): Promise<boolean> {
+export async function keysFit(
+  envelope: Envelope,
+  keys: FileKeys,
+  cryptography: Cryptography,
+): Promise<boolean> {
   const { header, headerBytes, headerHmac, payload } = envelope;
   if (headerHmac) return sameBytes(headerHmac, await signHeader(headerBytes, keys));
   // Decrypting KDBX 3 fails alike for a wrong key and a cut file. Its known first bytes tell which.
   const start = required(header.streamStartBytes);
-  const expected = await applyCipher('encrypt', header, keys.cipherKey, start);
+  const expected = await applyCipher('encrypt', header, keys.cipherKey, start, cryptography);
   return sameBytes(expected.slice(0, start.byteLength), payload.subarray(0, start.byteLength));
 }
 
@@ -25,12 +30,11 @@ export async function keysFit(envelope: Envelope, keys: FileKeys): Promise<boole
 export async function decrypt(
   envelope: Envelope,
   keys: FileKeys,
-  codecs: Codecs,
-  pacer: Pacer,
+  { codecs, cryptography }: KdbxDevice,
 ): Promise<XmlSource> {
   try {
     const { header } = envelope;
-    const stored = new Uint8Array(await decryptPayload(envelope, keys, pacer));
+    const stored = new Uint8Array(await decryptPayload(envelope, keys, cryptography));
     const isGzip = header.compression === Consts.CompressionAlgorithm.GZip;
     const content = isGzip ? await inflate(stored, codecs, MAX_CONTENT_BYTES) : stored;
 
@@ -40,7 +44,12 @@ export async function decrypt(
     if (!isKdbx3) header.readInnerHeader(stream, context);
     const { binaries } = context.kdbx;
     await binaries.computeHashes();
-    const origin = { keystream: await Keystream.of(header), binaries, isKdbx3, codecs };
+    const origin = {
+      keystream: await Keystream.of(header, cryptography),
+      binaries,
+      isKdbx3,
+      codecs,
+    };
     return new XmlSource(content.subarray(stream.pos), origin);
   } catch (error) {
     throw error instanceof SafeError ? error : new SafeError('damaged');
@@ -63,12 +72,12 @@ export async function inflate(
 async function decryptPayload(
   { header, payload }: Envelope,
   { cipherKey, hmacKey }: FileKeys,
-  pacer: Pacer,
+  cryptography: Cryptography,
 ): Promise<ArrayBuffer> {
   if (header.versionMajor >= 4) {
     const encrypted = await HmacBlockTransform.decrypt(ByteUtils.arrayToBuffer(payload), hmacKey);
-    return applyCipher('decrypt', header, cipherKey, encrypted, pacer);
+    return applyCipher('decrypt', header, cipherKey, encrypted, cryptography);
   }
-  const blocks = await applyCipher('decrypt', header, cipherKey, payload, pacer);
+  const blocks = await applyCipher('decrypt', header, cipherKey, payload, cryptography);
   return HashedBlockTransform.decrypt(blocks.slice(required(header.streamStartBytes).byteLength));
 }

@@ -9,10 +9,10 @@ import {
 } from 'kdbxweb';
 
 import { joinBytes } from '@/core/bytes';
-import type { Codecs } from '@/device/codecs';
 
 import { required, SafeError } from '../errors';
 import { MAX_CONTENT_BYTES, MAX_FILE_BYTES } from '../limits';
+import type { KdbxDevice } from '../types';
 import type { WrittenXml } from '../xml/write';
 import { applyCipher } from './cipher';
 import { newContext, readHeader } from './envelope';
@@ -48,13 +48,13 @@ export async function encrypt(
   xml: WrittenXml,
   header: KdbxHeader,
   keys: FileKeys,
-  codecs: Codecs,
+  { codecs, cryptography }: KdbxDevice,
 ): Promise<Uint8Array> {
   const content = xml.appendTo(innerHeaderBytes(header, xml));
   if (content.length > MAX_CONTENT_BYTES) throw new SafeError('tooLarge');
   const isGzip = header.compression === Consts.CompressionAlgorithm.GZip;
   const stored = isGzip ? await codecs.gzip(content) : content;
-  const encrypted = await applyCipher('encrypt', header, keys.cipherKey, stored);
+  const encrypted = await applyCipher('encrypt', header, keys.cipherKey, stored, cryptography);
   const start = headerBytes(header);
   const file = joinBytes([
     start,

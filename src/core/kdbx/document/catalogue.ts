@@ -71,7 +71,7 @@ export function rowOf(item: Item): Row {
   const known = knownRows.get(item);
   if (known) return known;
   const content = readContent(item.element, isListed);
-  const { title, username, url, notes, fields, tags, expiresAt, modifiedAt } = content;
+  const { title, username, url, notes, fields, tags, expiresAt } = content;
   const shown = [title, username, url].join('\n');
   const row = {
     summary: {
@@ -83,7 +83,6 @@ export function rowOf(item: Item): Row {
       url,
       tags,
       expiresAt,
-      modifiedAt,
     },
     title: foldText(title),
     words: foldText(

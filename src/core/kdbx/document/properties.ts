@@ -44,6 +44,12 @@ export function withTime(item: XmlElement, name: TimeName, time: number): XmlEle
 export const modifiedAt = (item: XmlElement): number => timeOf(item, 'LastModificationTime');
 export const movedAt = (item: XmlElement): number => timeOf(item, 'LocationChanged');
 
+export function movedLater(item: XmlElement, other: XmlElement): boolean {
+  // Comparing the texts spares nearly every item of a merge the decoding.
+  const isSame = timesProperty(item, 'LocationChanged') === timesProperty(other, 'LocationChanged');
+  return !isSame && movedAt(item) > movedAt(other);
+}
+
 /**
  * Merges go by whole seconds. A change has to count as newer than what it replaced, also within
  * the same second, or on a phone whose clock is behind the desktop's.

@@ -3,7 +3,7 @@ import { utf8toStringLoose } from '@exodus/bytes/utf8.js';
 import { ProtectedValue } from 'kdbxweb';
 
 import { STANDARD_FIELDS } from '../standard-fields';
-import type { Attachment, EntryVersion } from '../types';
+import type { Attachment, EntryContent, EntryVersion } from '../types';
 import {
   binaryOf,
   child,
@@ -38,8 +38,8 @@ export function fieldText({ value }: StoredField): string {
 export function readContent(
   entry: XmlElement,
   wanted: (field: StoredField) => boolean = () => true,
-): Omit<EntryVersion, 'attachments'> {
-  const content: Omit<EntryVersion, 'attachments'> = {
+): EntryContent {
+  const content: EntryContent = {
     title: '',
     username: '',
     password: '',
@@ -48,7 +48,6 @@ export function readContent(
     fields: [],
     tags: splitTags(property(entry, 'Tags')),
     expiresAt: isTrue(timesProperty(entry, 'Expires')) ? timeOf(entry, 'ExpiryTime') : null,
-    modifiedAt: modifiedAt(entry),
   };
   storedFields(entry).forEach((field) => {
     if (!wanted(field)) return;
@@ -61,7 +60,11 @@ export function readContent(
 }
 
 export function readVersion(entry: XmlElement): EntryVersion {
-  return { ...readContent(entry), attachments: attachmentsOf(entry) };
+  return {
+    ...readContent(entry),
+    modifiedAt: modifiedAt(entry),
+    attachments: attachmentsOf(entry),
+  };
 }
 
 export function splitTags(stored: string): string[] {

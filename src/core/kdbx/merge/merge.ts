@@ -8,7 +8,7 @@ import {
   recycleBinOf,
 } from '../document/contents';
 import { type Edit, move, withPlaceOf } from '../document/edits';
-import { modifiedAt, movedAt } from '../document/properties';
+import { modifiedAt, movedLater } from '../document/properties';
 import { setRecycleBin } from '../document/recycling';
 import { SafeError } from '../errors';
 import { Pacer } from '../pacer';
@@ -24,7 +24,7 @@ export async function mergeInto(edit: Edit, ours: Contents, theirs: Contents): P
   await new Pacer().each(underOurRoot(ours, theirs), (their) => {
     const our = ours.items.get(their.uuid);
     draft.items.set(their.uuid, our ? mergeItem(draft, our, their) : their);
-    if (our && movedAt(their.element) > movedAt(our.element)) moved.push(their);
+    if (our && movedLater(their.element, our.element)) moved.push(their);
   });
   followMoves(draft, moved);
   mergeDeletions(draft, ours, theirs);

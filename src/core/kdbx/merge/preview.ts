@@ -11,11 +11,11 @@ export function describeMerge(
   const changed: EntrySummary[] = [];
   const recycled: EntrySummary[] = [];
 
-  const versions = (safe: Safe, uuid: string): string => JSON.stringify(safe.history(uuid));
+  const versions = (safe: Safe, uuid: string): string =>
+    JSON.stringify([safe.entry(uuid), safe.history(uuid)]);
   const differs = (old: EntrySummary, entry: EntrySummary): boolean =>
     entry.groupUuid !== old.groupUuid ||
     entry.inRecycleBin !== old.inRecycleBin ||
-    entry.modifiedAt !== old.modifiedAt ||
     (!isUntouched(old.uuid) && versions(before, old.uuid) !== versions(merged, old.uuid));
 
   for (const entry of merged.entries) {

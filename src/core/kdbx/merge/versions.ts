@@ -38,7 +38,7 @@ function timeline(entry: XmlElement): string {
 function fingerprint(version: XmlElement): string {
   const read = readContent(version);
   return JSON.stringify([
-    read.modifiedAt,
+    upgradeTime(timesProperty(version, 'LastModificationTime').trim()),
     read.expiresAt,
     read.password,
     [read.title, read.username, read.url, read.notes].map(normaliseLineEnds),

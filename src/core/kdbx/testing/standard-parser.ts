@@ -36,7 +36,7 @@ export async function decrypted(file) {
   const pacer = new Pacer(Infinity);
   const [masterKey] = await candidateKeys({ password: SAMPLE_PASSWORD });
   const keys = await deriveFileKeys(masterKey, envelope.header, { ...nodeDevice, pacer });
-  const { bytes, origin } = await decrypt(envelope, keys, nodeDevice.codecs, pacer);
+  const { bytes, origin } = await decrypt(envelope, keys, nodeDevice);
   const { header } = envelope;
   const masks = await ProtectSaltGenerator.create(header.protectedStreamKey, header.crsAlgorithm);
 

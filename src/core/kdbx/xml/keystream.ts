@@ -1,4 +1,6 @@
-import { type KdbxHeader, ProtectSaltGenerator } from 'kdbxweb';
+import { Consts, CryptoEngine, type KdbxHeader, ProtectSaltGenerator } from 'kdbxweb';
+
+import type { Cryptography } from '@/device/cryptography';
 
 import { required } from '../errors';
 import type { Pacer } from '../pacer';
@@ -13,11 +15,18 @@ export class Keystream {
   private bytes = new Uint8Array(0);
   private length = 0;
 
-  private constructor(private readonly generator: ProtectSaltGenerator) {}
+  private constructor(private readonly generate: (size: number) => Uint8Array) {}
 
-  static async of({ protectedStreamKey, crsAlgorithm }: KdbxHeader): Promise<Keystream> {
-    const key = required(protectedStreamKey);
-    return new Keystream(await ProtectSaltGenerator.create(key, required(crsAlgorithm)));
+  static async of(header: KdbxHeader, cryptography: Cryptography): Promise<Keystream> {
+    const key = required(header.protectedStreamKey);
+    if (header.crsAlgorithm !== Consts.CrsAlgorithm.ChaCha20) {
+      const generator = await ProtectSaltGenerator.create(key, required(header.crsAlgorithm));
+      return new Keystream((size) => new Uint8Array(generator.getSalt(size)));
+    }
+    // In an interpreter, kdbxweb's own ChaCha20 needs about a second for each megabyte.
+    const seed = new Uint8Array(await CryptoEngine.sha512(key));
+    const chacha = cryptography.chacha20(seed.slice(0, 32), seed.slice(32, 44));
+    return new Keystream((size) => chacha(new Uint8Array(size)));
   }
 
   /** Masks or unmasks `size` bytes from `start`, with the stream from `offset`. */
@@ -35,7 +44,7 @@ export class Keystream {
       this.bytes = new Uint8Array(2 * length);
       this.bytes.set(known);
     }
-    this.bytes.set(new Uint8Array(this.generator.getSalt(length - this.length)), this.length);
+    this.bytes.set(this.generate(length - this.length), this.length);
     this.length = length;
     return this.bytes;
   }
