@@ -1,13 +1,9 @@
 import 'tsx/cjs';
 
 import type { ConfigContext, ExpoConfig } from 'expo/config';
-import { AndroidConfig, withPlugins } from 'expo/config-plugins';
 
 import { version } from './package.json';
 import { unusedPermissions } from './plugins/unused-permissions';
-import { withBackupRules } from './plugins/with-backup-rules';
-import { withCleartextHost } from './plugins/with-cleartext-host';
-import { withoutUnusedCapabilities } from './plugins/without-unused-capabilities';
 import probeTargets from './src/constants/probe-targets.json';
 
 /** Adds to app.json what has to be worked out. */
@@ -17,11 +13,16 @@ export default function appConfig({ config }: ConfigContext): ExpoConfig {
     throw new Error('A release needs EXPO_PUBLIC_SERVER_URL: the https:// address of your server.');
   }
 
-  return withPlugins({ ...(config as ExpoConfig), version }, [
-    withoutUnusedCapabilities,
-    [AndroidConfig.Permissions.withBlockedPermissions, unusedPermissions],
-    // Only a plain request can be caught by a captive portal, and so reveal it.
-    [withCleartextHost, { host: probeTargets.plain.host }],
-    [withBackupRules, { folder: 'safe' }],
-  ]);
+  return {
+    ...(config as ExpoConfig),
+    version,
+    android: { ...config.android, blockedPermissions: unusedPermissions },
+    plugins: [
+      './plugins/without-unused-capabilities.ts',
+      // Only a plain request can be caught by a captive portal, and so reveal it.
+      ['./plugins/with-cleartext-host.ts', { host: probeTargets.plain.host }],
+      ['./plugins/with-backup-rules.ts', { folder: 'safe' }],
+      ...(config.plugins ?? []),
+    ],
+  };
 }

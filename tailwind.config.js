@@ -18,6 +18,8 @@ module.exports = {
       ...each(palettes.dark, (_value, name) => `var(--${name})`),
       brand: brand.gradient[0],
       ink: brand.ink,
+      // Tailwind's reset colours a browser's placeholders with this.
+      gray: { 400: 'var(--muted)' },
       black: '#000000',
       white: '#FFFFFF',
       transparent: 'transparent',

@@ -6,7 +6,7 @@ import { withAndroidResource } from './with-android-resource';
  * Has Android back up one folder of the app's documents and nothing else. Its keys never leave the
  * phone, so whatever they encrypt would arrive unreadable.
  */
-export const withBackupRules: ConfigPlugin<{ folder: string }> = (config, { folder }) => {
+const withBackupRules: ConfigPlugin<{ folder: string }> = (config, { folder }) => {
   const include = `<include domain="file" path="${folder}/"/>`;
   const untilAndroid11 = {
     attribute: 'android:fullBackupContent',
@@ -28,3 +28,5 @@ export const withBackupRules: ConfigPlugin<{ folder: string }> = (config, { fold
     [withAndroidResource, sinceAndroid12],
   ]);
 };
+
+export default withBackupRules;

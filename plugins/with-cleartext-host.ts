@@ -8,7 +8,7 @@ const ANY_HOST = `<network-security-config>
 </network-security-config>`;
 
 /** Allows plain HTTP to one internet host, without its subdomains. */
-export const withCleartextHost: ConfigPlugin<{ host: string }> = (config, { host }) => {
+const withCleartextHost: ConfigPlugin<{ host: string }> = (config, { host }) => {
   const withIos = withInfoPlist(config, (mod) => {
     mod.modResults.NSAppTransportSecurity = {
       NSAllowsArbitraryLoads: false,
@@ -31,3 +31,5 @@ export const withCleartextHost: ConfigPlugin<{ host: string }> = (config, { host
     xml: { main, debug: ANY_HOST, debugOptimized: ANY_HOST },
   });
 };
+
+export default withCleartextHost;

@@ -4,7 +4,7 @@ import { type ConfigPlugin, withEntitlementsPlist, withInfoPlist } from 'expo/co
  * Takes back the push entitlement that expo-notifications adds, and expo-task-manager's background
  * fetch. Changes apply in the reverse of their plugins' order, so this has to come before both.
  */
-export const withoutUnusedCapabilities: ConfigPlugin = (config) => {
+const withoutUnusedCapabilities: ConfigPlugin = (config) => {
   const withoutPush = withEntitlementsPlist(config, (mod) => {
     delete mod.modResults['aps-environment'];
     return mod;
@@ -15,3 +15,5 @@ export const withoutUnusedCapabilities: ConfigPlugin = (config) => {
     return mod;
   });
 };
+
+export default withoutUnusedCapabilities;

@@ -25,7 +25,9 @@ function scaleText(scale) {
     }
     return scale;
   }
-  const sizes = [...document.querySelectorAll('#root :is([dir=auto], input, textarea)')]
+  const sizes = [
+    ...document.querySelectorAll('#root :is([dir=auto], [dir=auto] span, input, textarea)'),
+  ]
     .map((node) => ({ node, style: getComputedStyle(node) }))
     .map(({ node, style }) => [node, parseFloat(style.fontSize), parseFloat(style.lineHeight)]);
   window.unscaleText = sizes.map(([node, size, height]) =>

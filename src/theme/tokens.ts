@@ -1,6 +1,5 @@
 export const fonts = {
   regular: 'Inter_400Regular',
-  medium: 'Inter_500Medium',
   semibold: 'Inter_600SemiBold',
   bold: 'Inter_700Bold',
 } as const;
@@ -26,6 +25,8 @@ export const sizes = {
   tabBar: 64,
   /** How far the centre tab stands above the bar. */
   tabRise: 16,
+  /** Below this width, divided by the text scale, decoration gives way. */
+  roomy: 360,
   /** The widest that content gets on a tablet. */
   readable: 640,
 } as const;

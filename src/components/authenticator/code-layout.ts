@@ -7,7 +7,6 @@ const DIGIT_WIDTH = 0.75;
 /** The screen's edges, the ring, and the card's padding and gaps. */
 const AROUND_THE_CODES = 2 * sizes.edge + sizes.touch + 42;
 const MONOGRAM_WIDTH = sizes.touch + 12;
-const ROOMY_WIDTH = 360;
 
 interface CodeLayout {
   showsMonogram: boolean;
@@ -22,7 +21,7 @@ export function codeLayout(
   { width, fontScale }: { width: number; fontScale: number },
   digits: number,
 ): CodeLayout {
-  const showsMonogram = width / fontScale >= ROOMY_WIDTH;
+  const showsMonogram = width / fontScale >= sizes.roomy;
   const room =
     Math.min(width, sizes.readable) - AROUND_THE_CODES - (showsMonogram ? MONOGRAM_WIDTH : 0);
   const fitting = Math.floor(room / (digits * DIGIT_WIDTH)) - ASIDE_SIZE;

@@ -39,7 +39,7 @@ export function ListNotices(): ReactElement | null {
     <View className="gap-2 pb-2">
       {fellBack && (
         <Notice tone="caution" title={t('fellBack.title')} message={t('fellBack.message')}>
-          <Button label={t('fellBack.dismiss')} variant="quiet" onPress={dismissFallBack} />
+          <Button label={t('fellBack.dismiss')} variant="inset" onPress={dismissFallBack} />
         </Notice>
       )}
       {secondsAhead !== 0 && <ClockNotice secondsAhead={secondsAhead} />}

@@ -33,7 +33,7 @@ export function UpdateAlertsSwitch(): ReactElement {
       {refused && !granted && (
         <Notice tone="caution" message={t('os.notify.refused')}>
           <Button
-            variant="quiet"
+            variant="inset"
             label={t('common:openSettings')}
             onPress={() => system.openAppSettings()}
           />

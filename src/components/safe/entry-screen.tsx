@@ -45,7 +45,7 @@ export function EntryScreen({ safe, uuid }: { safe: Safe; uuid: string }): React
       {entry.inRecycleBin && (
         <Notice tone="info" message={t('bin.inside')}>
           <Button
-            variant="quiet"
+            variant="inset"
             icon="arrow-undo-outline"
             label={t('bin.restore')}
             onPress={() => edit((current) => current.restore(uuid), t('bin.restored'))}

@@ -79,7 +79,8 @@ export function GroupScreen({ safe, uuid }: { safe: Safe; uuid: string }): React
       title={nameOf(group)}
       actions={uuid !== safe.recycleBinUuid && <GroupActions safe={safe} group={group} />}
       pinned={
-        !group.inRecycleBin && (
+        !group.inRecycleBin &&
+        (count > 0 || !!typed) && (
           <SearchField label={t('browse.search', { count })} value={typed} onChange={search} />
         )
       }

@@ -14,7 +14,7 @@ export function UnsavedNotice(): ReactElement | null {
   return (
     <Notice tone="danger" title={t('unsaved.title')} message={t('unsaved.message')}>
       <Button
-        variant="quiet"
+        variant="inset"
         label={t('common:retry')}
         onPress={async () => tellSaved(await save(), t('saved'))}
       />
@@ -35,7 +35,7 @@ export function SafeNotices(): ReactElement {
           tone={notice === 'imported' || notice === 'upgraded' ? 'info' : 'caution'}
           message={t(`notices.${notice}`)}
         >
-          <Button variant="quiet" label={t('notices.dismiss')} onPress={() => dismiss(notice)} />
+          <Button variant="inset" label={t('notices.dismiss')} onPress={() => dismiss(notice)} />
         </Notice>
       ))}
     </>

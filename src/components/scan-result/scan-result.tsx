@@ -1,6 +1,8 @@
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { Button } from '@/components/ui';
 import type { OpenScan } from '@/stores/scan.store';
 
 import { ContactResult } from './contact-result';
@@ -24,7 +26,19 @@ export function ScanResult({ scan }: { scan: OpenScan }): ReactElement {
     case 'text':
       return <TextResult scan={scan} {...payload} />;
     case 'invalid':
-      return <ResultScreen scan={scan} message={t(`faults.${payload.fault}`)} />;
+      return (
+        <ResultScreen
+          scan={scan}
+          message={t(`faults.${payload.fault}`)}
+          footer={
+            <Button
+              label={t('add.manual')}
+              variant="outline"
+              onPress={() => router.replace('/accounts/new')}
+            />
+          }
+        />
+      );
     default:
       return <HandOverResult scan={scan} {...payload} />;
   }

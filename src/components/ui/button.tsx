@@ -15,6 +15,8 @@ const VARIANTS = {
   quiet: { surface: 'bg-well', tone: 'text' },
   ghost: { surface: '', tone: 'accent' },
   danger: { surface: 'bg-danger', tone: 'page' },
+  /** On a notice's coloured ground. */
+  inset: { surface: 'bg-page', tone: 'text' },
   /** Over the camera's picture. */
   overlay: { surface: 'bg-white/20', tone: 'white' },
 } as const;

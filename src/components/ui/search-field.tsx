@@ -31,7 +31,7 @@ export function SearchField({ label, value, onChange }: SearchFieldProps): React
         autoComplete="off"
         autoCorrect={false}
         returnKeyType="search"
-        className="min-h-12 min-w-0 flex-1 font-regular text-[16px] text-text web:outline-none web:placeholder:text-muted"
+        className="min-h-12 min-w-0 flex-1 font-regular text-[16px] text-text web:outline-none"
       />
       {!!value && (
         <IconButton

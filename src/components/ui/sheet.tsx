@@ -14,6 +14,8 @@ import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useDeviceStore } from '@/hooks/use-device';
+import { toastStore } from '@/stores/toast.store';
 import { sizes } from '@/theme/tokens';
 
 import { IconButton } from './button';
@@ -77,9 +79,13 @@ function Panel({ title, onClose, children }: Omit<SheetProps, 'visible'>): React
 
 export function Sheet({ visible, ...panel }: SheetProps): ReactElement | null {
   const shown = useIsFocused() && visible;
+  const dismissToast = useDeviceStore(toastStore, (state) => state.dismiss);
   useLayoutEffect(() => {
-    if (shown) Keyboard.dismiss();
-  }, [shown]);
+    if (!shown) return;
+    // Either would cover the sheet's buttons.
+    Keyboard.dismiss();
+    dismissToast();
+  }, [dismissToast, shown]);
   if (!shown) return null;
   return (
     <InSheetHost>
