@@ -14,6 +14,9 @@ buildSync({
   entryPoints: { server: 'src/main.ts', admin: 'src/admin.ts' },
   outdir,
   bundle: true,
+  // Node keeps the source in its heap, at two bytes a character if one comment is not Latin-1.
+  minifyWhitespace: true,
+  lineLimit: 200,
   platform: 'node',
   target: 'node20',
 });
