@@ -1,5 +1,7 @@
 import { parse } from 'tldts';
 
+import { OPEN_ENDINGS } from './known-sites';
+
 /** A host split by the Public Suffix List, which tells whose it is. */
 export interface HostParts {
   /** What its owner registered, such as example.co.uk or ana.github.io. */
@@ -20,6 +22,7 @@ export function splitHost(host: string): HostParts {
     name: parts.domainWithoutSuffix ?? '',
     subdomain: parts.subdomain ?? '',
     isIp: !!parts.isIp,
-    isCountryDomain: !!parts.isIcann && /\.[a-z]{2}$/.test(host),
+    isCountryDomain:
+      !!parts.isIcann && /\.[a-z]{2}$/.test(host) && !OPEN_ENDINGS.has(parts.publicSuffix ?? ''),
   };
 }

@@ -7,14 +7,16 @@ import type { LinkWarning } from './warning';
 /** Shorter names, such as "dhi" and "dhl", resemble each other by chance. */
 const SHORTEST_IMITATED = 5;
 
+/** Honest sites use an ordinary word anywhere, and may use a rare one in front of their domain. */
+type Renown = 'ordinaryWord' | 'rareWord' | 'brand';
+
 /** A site that others may imitate. */
 interface Site {
   domain: string;
   name: string;
   /** The skeleton of the name. */
   looks: string;
-  /** False for an ordinary word, which many honest sites use too. */
-  isDistinctive: boolean;
+  renown: Renown;
 }
 
 interface Suspect extends HostParts {
@@ -28,7 +30,7 @@ export type ImitationFinder = (host: HostParts) => LinkWarning | null;
 /** Makes a function that tells which of the given sites a host passes itself off as, if any. */
 export function imitationFinder(
   domains: readonly string[],
-  isDistinctive: (name: string) => boolean,
+  renownOf: (name: string) => Renown,
 ): ImitationFinder {
   const sites = domains
     .map(splitHost)
@@ -37,7 +39,7 @@ export function imitationFinder(
       domain,
       name,
       looks: skeleton(name),
-      isDistinctive: isDistinctive(name),
+      renown: renownOf(name),
     }));
   const genuineDomains = new Set(sites.map(({ domain }) => domain));
   const names = new Set(sites.map(({ name }) => name));
@@ -54,8 +56,10 @@ export function imitationFinder(
   };
 }
 
+const isDistinctive = ({ renown }: Site): boolean => renown !== 'ordinaryWord';
+
 function disguiseOf(suspect: Suspect, site: Site): LinkWarning['reason'] | null {
-  if (suspect.name === site.name) return site.isDistinctive ? 'borrowedName' : null;
+  if (suspect.name === site.name) return isDistinctive(site) ? 'borrowedName' : null;
   if (looksAlike(suspect, site)) return 'lookAlike';
   if (!suspect.hostLooks.includes(site.looks)) return null;
   if (putsInFront(suspect, site)) return 'inFront';
@@ -66,23 +70,24 @@ function looksAlike({ name, looks }: Suspect, site: Site): boolean {
   const isShort = site.name.length < SHORTEST_IMITATED;
   if (looks === site.looks) return !isShort || /[^a-z]/.test(name);
   if (isShort || Math.abs(name.length - site.name.length) > 2) return false;
-  return readsAs(name, site.name) || (site.isDistinctive && isSlipOf(name, site.name));
+  return readsAs(name, site.name) || (isDistinctive(site) && isSlipOf(name, site.name));
 }
 
-/** The site's whole domain, or its name with a country's ending, before the real domain. */
+/** A brand, a site's whole domain, or its name with a country's ending, before the real domain. */
 function putsInFront({ hostLooks, subdomain }: Suspect, site: Site): boolean {
   if (hasWords(hostLooks, skeleton(site.domain))) return true;
+  if (site.renown === 'brand' && skeleton(subdomain).split('.').includes(site.looks)) return true;
   const [, ending = ''] = `.${subdomain}.`.split(`.${site.name}.`);
-  return /^com?\./.test(ending) || (site.isDistinctive && /^[a-z]{2}\./.test(ending));
+  return /^com?\./.test(ending) || (isDistinctive(site) && /^[a-z]{2}\./.test(ending));
 }
 
 /** Any name counts when the rest of the domain is bait; a distinctive one, beside any bait. */
 function addsBait({ looks, hostLooks }: Suspect, site: Site): boolean {
   if (site.name.length < 3) return false;
-  // Bait in the subdomain alone is no disguise: a supplier may run login.brand.supplier.example.
+  // Bait in the subdomain alone is no disguise: a supplier may run login.site.supplier.example.
   const rest = looks.replace(site.looks, '-');
   if (rest === looks) return hasWords(hostLooks, site.looks) && isOnlyBait(rest);
-  return site.isDistinctive ? hasBait(rest) : isOnlyBait(rest);
+  return isDistinctive(site) ? hasBait(rest) : isOnlyBait(rest);
 }
 
 function hasWords(text: string, words: string): boolean {

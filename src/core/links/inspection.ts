@@ -24,7 +24,9 @@ export interface Inspection {
 /** No list tells which of a user's sites are named by ordinary words, but short names often are. */
 const DISTINCTIVE_LENGTH = 8;
 
-const imitatedBrand = imitationFinder(BRAND_DOMAINS, (name) => !ORDINARY_NAMES.has(name));
+const imitatedBrand = imitationFinder(BRAND_DOMAINS, (name) =>
+  ORDINARY_NAMES.has(name) ? 'ordinaryWord' : 'brand',
+);
 const ownSiteFinders = new WeakMap<readonly string[], ImitationFinder>();
 
 export function inspectLink(link: CanonicalUrl, ownDomains: readonly string[]): Inspection {
@@ -61,7 +63,9 @@ function imitatedOwnSite(host: HostParts, ownDomains: readonly string[]): LinkWa
   if (BRAND_DOMAINS.includes(host.domain)) return null;
   const find =
     ownSiteFinders.get(ownDomains) ??
-    imitationFinder(ownDomains, (name) => name.length >= DISTINCTIVE_LENGTH);
+    imitationFinder(ownDomains, (name) =>
+      name.length < DISTINCTIVE_LENGTH ? 'ordinaryWord' : 'rareWord',
+    );
   ownSiteFinders.set(ownDomains, find);
   return find(host);
 }

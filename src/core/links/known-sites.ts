@@ -33,3 +33,6 @@ export const SHORTENERS = new Set(
     tinyurl.com u.to urlz.fr v.gd vk.cc
   `),
 );
+
+/** Countries' endings that are sold to anyone and favoured for fakes, or that pass for ".com". */
+export const OPEN_ENDINGS = new Set(list('cc cf cm co ga gq ml om pw su tk'));

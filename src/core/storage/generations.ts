@@ -8,6 +8,11 @@ const STAGED = 'tmp';
 const FLOOR = 'floor';
 const GENERATIONS_KEPT = 2;
 
+/** Hashing is native, while comparing a large file byte by byte would be interpreted. */
+function digestOf(bytes: Uint8Array): Promise<ArrayBuffer> {
+  return crypto.subtle.digest('SHA-256', bytes as Uint8Array<ArrayBuffer>);
+}
+
 /** The single steps of the save protocol. The caller runs one at a time. */
 export class Generations {
   constructor(
@@ -35,8 +40,8 @@ export class Generations {
     const staged = { series, number: (highest?.number ?? 0) + 1, suffix: STAGED };
     await this.removingOnFailure(staged, async () => {
       await this.files.write(this.path(staged), bytes);
-      if (!sameBytes(await this.read(staged), bytes))
-        throw new Error('The file was written short.');
+      const [wanted, written] = [await digestOf(bytes), await digestOf(await this.read(staged))];
+      if (!sameBytes(wanted, written)) throw new Error('The file was written short.');
       await this.files.sync(this.path(staged));
     });
     return staged;
