@@ -3,7 +3,7 @@ import { cpSync, writeFileSync } from 'node:fs';
 import { dirname, join, resolve } from 'node:path';
 
 import { engines } from '../package.json';
-import { name, version } from './package.json';
+import { version } from './package.json';
 import { FONT_PACKAGE, FONT_WEIGHTS } from './src/pages/font';
 
 // Everything is bundled at the locked versions, so the folder needs Node and no install.
@@ -34,6 +34,6 @@ cpSync(
   },
 );
 
-const manifest = { name, version, engines, private: true, type: 'commonjs' };
+const manifest = { version, engines, private: true, type: 'commonjs' };
 writeFileSync(join(outdir, 'package.json'), JSON.stringify(manifest, null, 2));
 console.log(`Built the server in ${outdir}`);

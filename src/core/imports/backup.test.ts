@@ -1,6 +1,10 @@
+import { readFileSync } from 'node:fs';
+import { join } from 'node:path';
+
 import fc from 'fast-check';
 
 import { anyToken, SEEDED } from '@/core/otp/testing/arbitraries';
+import { MIXED_ACCOUNTS } from '@/core/otp/testing/samples';
 
 import { nodeDevice } from '../../../dev/node-device';
 import { createBackup } from './backup';
@@ -17,4 +21,10 @@ test('a backup gives back any accounts with their order, pins and counters', asy
 
   await expect(file.unlock({ password: 'wrong' }, nodeDevice)).rejects.toThrow('wrongPassword');
   expect(await file.unlock({ password }, nodeDevice)).toMatchObject({ accounts, skipped: [] });
+});
+
+test('a backup of version 1 restores', async () => {
+  const file = await readExport(readFileSync(join(__dirname, 'fixtures/backup.v1.kdbx')));
+  const { accounts } = await file.unlock({ password: 'correct horse' }, nodeDevice);
+  expect(accounts).toEqual(MIXED_ACCOUNTS.map((each, at) => ({ ...each, pinned: at === 1 })));
 });
