@@ -26,13 +26,13 @@ test('starting, with every route loaded, evaluates no safe, importer, decoder or
   }
 
   for (const file of readdirSync(ROUTES, { recursive: true })) {
-    if (file.endsWith('.tsx')) require(join(ROUTES, file));
+    if (file.endsWith('.tsx')) jest.requireActual(join(ROUTES, file));
   }
   renderApp(createMemoryPhone().device);
   await screen.findByText('Check this Wi-Fi');
   expect([...evaluated]).toEqual([]);
 
   // Each one is noticed once it is needed.
-  Object.keys(HEAVY).forEach((entry) => require(entry));
+  Object.keys(HEAVY).forEach((entry) => jest.requireActual(entry));
   expect(evaluated).toEqual(new Set(libraries));
 });

@@ -5,7 +5,6 @@ import { z } from 'zod';
 
 /** An HTTP status, a connection that is cut, or one that is never answered. */
 const failureSchema = z.union([z.int().min(400).max(599), z.enum(['drop', 'hang'])]).nullable();
-type Failure = z.infer<typeof failureSchema>;
 
 export const backendSettingsSchema = z.strictObject({
   /** By exact host; any other is safe and unlisted. A `host` here answers for the wrong host. */

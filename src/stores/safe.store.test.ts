@@ -59,6 +59,16 @@ describe('unlocking', () => {
     expect(safeOn(device).notices).toEqual(['fellBack']);
   });
 
+  test('a changed bit anywhere in the newest file’s start gives the one before', async () => {
+    const file = await generateSafe(0);
+    for (let at = 0; at < 320; at += 4) {
+      const { controls, safe } = await phoneWithLockedSafe({ file });
+      controls.writeFile('safe/safe.2.kdbx', file.with(at, file[at] ^ 2));
+      await safe().unlock(PASSWORD);
+      expect(safe().notices).toEqual(['fellBack']);
+    }
+  });
+
   test('a safe that is damaged for good can still be exported', async () => {
     const phone = await phoneWithLockedSafe();
     truncate(phone, 'safe/safe.1.kdbx');
@@ -114,6 +124,23 @@ describe('saving', () => {
     expect(safe().unsaved).toBe(false);
     expect(await titlesOn(powerCut())).toEqual(['Kept']);
   });
+
+  test.each(['a retry', 'an unlock'])(
+    'an edit that cannot be encrypted waits for %s',
+    async (way) => {
+      const { device, safe, relaunch } = await phoneWithOpenSafe({ entries: 0 });
+      const gzip = jest.spyOn(device.codecs, 'gzip').mockRejectedValue(new Error('No memory'));
+      expect(await safe().edit(adding({ title: 'Kept' }))).toBe(false);
+      safe().lock();
+      expect(await safe().save()).toBe(false);
+      await expect(safe().unlock({ password: 'a guess' })).rejects.toThrow('wrongCredentials');
+
+      gzip.mockRestore();
+      if (way === 'an unlock') await safe().unlock(PASSWORD);
+      expect(await safe().save()).toBe(true);
+      expect(await titlesOn(relaunch())).toEqual(['Kept']);
+    },
+  );
 
   test('an export holds an edit that the disk refused', async () => {
     const { safe, controls, device } = await phoneWithOpenSafe({ entries: 0 });

@@ -75,10 +75,14 @@ export const safeStore = perDevice((device) =>
       if (!get().session) set({ status });
     }
 
-    function begin({ safe, key }: OpenedSafe, notices: SafeNotice[]): void {
+    function begin(
+      { safe: encrypted, key }: OpenedSafe,
+      notices: SafeNotice[],
+      safe = encrypted,
+    ): void {
       get().lock();
       stopWatching = idle.watch(get().lock);
-      set({ status: 'unlocked', session: { safe, key, encrypted: safe }, safe, notices });
+      set({ status: 'unlocked', session: { safe, key, encrypted }, safe, notices });
       ownSites.follow(safe);
       void get().save();
     }
@@ -130,7 +134,7 @@ export const safeStore = perDevice((device) =>
         const opened = await idle.attend(
           keeper.open((bytes) => openSafe(device, bytes, credentials, onProgress)),
         );
-        begin(opened, opened.fellBack ? ['fellBack'] : []);
+        begin(opened, opened.fellBack ? ['fellBack'] : [], opened.edited);
       },
       lock() {
         const { session } = get();

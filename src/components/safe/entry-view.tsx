@@ -114,7 +114,9 @@ export function EntryView(props: EntryViewProps): ReactElement {
         </Card>
       )}
       <EntryCode safe={safe} version={version} />
-      {!!notes && <Card className="pr-2">{detail(t('entry.notes'), notes)}</Card>}
+      {!!notes && (
+        <Card className="pr-2">{detail(t('entry.notes'), notes, version.notesProtected)}</Card>
+      )}
       {fields.length > 0 && (
         <Section title={t('fields.title')}>
           <Card className="gap-3 pr-2">

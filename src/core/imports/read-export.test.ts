@@ -54,6 +54,17 @@ test('a spreadsheet’s title line, semicolons and capitals change nothing', asy
   expect(contents).toMatchObject({ accounts: MIXED_ACCOUNTS, skipped: [] });
 });
 
+test.each([
+  ['under a title', (link) => `[Work] login totp\n${link}`],
+  ['between tabs', (link) => `Name\t${link}\told phone`],
+  ['between commas', (link) => `Name,${link},false,a note`],
+  ['in quotes', (link) => `"${link}";"a note"`],
+])('links %s give the same accounts', async (_how, write) => {
+  const lines = plain.uriList(MIXED_ACCOUNTS).split('\n').map(write);
+  const { contents } = await read(lines.join('\n'));
+  expect(contents).toMatchObject({ accounts: MIXED_ACCOUNTS, skipped: [] });
+});
+
 test('a bad row is named with its reason, and costs only itself', async () => {
   const rows = [account({ label: 'old', algorithm: 'MD5' }), account(), account({ secret: '1' })];
   expect((await read(plain.aegis(rows))).contents).toMatchObject({

@@ -33,7 +33,7 @@ export async function readExport(bytes: Uint8Array): Promise<ExportFile> {
 
   const text = legacyHookDecode(bytes);
   if (looksEncrypted(text)) return readEncryptedAndOtp(bytes);
-  if (/^\s*[[{]/.test(text)) return readJson(JSON.parse(text.trim()));
+  if (/^\s*(?:\{|\[\s*[{\]])/.test(text)) return readJson(JSON.parse(text.trim()));
   // A note in a Bitwarden item may hold a line that is a setup code.
   const file = isBitwardenCsv(text) ? readBitwardenCsv(text) : readUriList(text);
   if (!file) throw new ImportError('unknownFormat');

@@ -30,6 +30,7 @@ export interface Attachment {
 /** Values as they are stored: pass one through `Safe.resolve` to show or copy it. */
 export interface EntryVersion extends EntryContent {
   modifiedAt: number;
+  notesProtected: boolean;
   attachments: Attachment[];
 }
 

@@ -30,6 +30,11 @@ test.each([
   expect(typed(changes).error.issues).toMatchObject([{ message }]);
 });
 
+test('an account that came without a label needs none', () => {
+  const steam = token({ issuer: 'Steam', label: '' });
+  expect(accountFormSchema(steam).parse(toAccountFields(steam))).toEqual(steam);
+});
+
 test('any scanned or imported account saves after a rename', () => {
   fc.assert(
     fc.property(anyToken, (each) => {

@@ -40,7 +40,10 @@ export function accountFormSchema(original?: Token): z.ZodType<Token, AccountFie
   return fieldsSchema.transform((fields, context) => {
     const secret = (fields.isHex ? readHexSecret : readBase32Secret)(fields.secret);
     const problems = {
-      label: !readName(fields).label && 'missing',
+      label:
+        !readName(fields).label &&
+        !(original?.label === '' && readName(fields).issuer) &&
+        'missing',
       secret: secret !== original?.secret && secretProblem(fields, secret),
       period: fields.type !== 'hotp' && !isAllowedPeriod(fields.period, original) && 'outOfRange',
       counter: fields.type === 'hotp' && wholeNumber(fields.counter) === null && 'notWhole',

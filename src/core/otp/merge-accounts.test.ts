@@ -28,3 +28,10 @@ test('a counter does not move back by way of the trash', () => {
   const book = trashAccount(bookOf(hotp(7)), 'old-0', 0);
   expect(imported(book, hotp(3))).toMatchObject([{ counter: 7 }]);
 });
+
+test('accounts that share a key keep a counter each', () => {
+  const both = [hotp(3), { ...hotp(500), issuer: 'Other' }];
+  expect(imported(bookOf(), ...both)).toMatchObject(both);
+  expect(imported(bookOf(both[0]), ...both)).toMatchObject(both);
+  expect(imported(bookOf(...both), account())).toMatchObject([...both, account()]);
+});

@@ -28,6 +28,7 @@ test.each([
   ['otpauth://totp/ana', 'secret'],
   ['otpauth://totp/ana?secret=0189', 'secret'],
   [`otpauth://totp/ana?${KEY}&secret=JBSWY3DPEHPK3PXP`, 'ambiguous'],
+  [`otpauth://totp/ana?${KEY} - old phone`, 'ambiguous'],
   [`otpauth://totp/ana?${KEY}&algorithm=MD5`, 'algorithm'],
   [`otpauth://totp/ana?${KEY}&digits=11`, 'digits'],
   [`otpauth://totp/ana?${KEY}&period=0`, 'period'],

@@ -16,6 +16,8 @@ const ENCODER_TYPES = new Map([
   ['steam', 'steam'],
   ['none', 'totp'],
 ]);
+/** Keys are spaced in short groups. After a long one, a word is more likely a remark. */
+const KEY_AND_MORE = /[a-z2-7]{10}\W*\s\W*\w/i;
 const TRANSFER_NAME_LENGTH = 48;
 const CODE_PARAMETERS = ['secret', 'algorithm', 'digits', 'period', 'counter', 'encoder'];
 
@@ -64,7 +66,8 @@ function parseOtpauth(rest: string): TokenReading {
     /^([^/?]*)\/?([^]*?)(?:\?(&?[\w-]+=[^]*))?$/.exec(rest) ?? [];
   const { values, conflicts } = readParameters(query.replace(/#[^#&]*$/, ''));
   const name = splitName(percentDecode(path).trim(), values.get('issuer'));
-  if (CODE_PARAMETERS.some((parameter) => conflicts.has(parameter))) {
+  const runsOn = KEY_AND_MORE.test(values.get('secret') ?? '');
+  if (runsOn || CODE_PARAMETERS.some((parameter) => conflicts.has(parameter))) {
     return refuseToken('ambiguous', name);
   }
 

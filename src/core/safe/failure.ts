@@ -7,9 +7,9 @@ export function failureOf(error: unknown): SafeFailure {
   return error instanceof SafeError ? error.code : 'device';
 }
 
-/** Only this may send an unlock to an older generation. */
+/** Only this may send an unlock to an older generation. A stored file once had a right signature. */
 export function isDamage(error: unknown): boolean {
-  return ['damaged', 'notKdbx'].includes(failureOf(error));
+  return ['damaged', 'notKdbx', 'keePass1', 'unsupportedVersion'].includes(failureOf(error));
 }
 
 export function isFileFault(failure: SafeFailure): failure is FileFault {

@@ -4,7 +4,7 @@ import { SafeError } from '@/core/kdbx/errors';
 import type { OpenedSafe, Safe, SafeKey } from '@/core/kdbx/types';
 import type { DurableFile } from '@/core/storage/durable-file';
 
-import { isDamage } from './failure';
+import { failureOf, isDamage } from './failure';
 
 /** A safe from its unlocking until its last save, which may end after the screens have locked. */
 export interface Session {
@@ -23,17 +23,22 @@ export class SafeKeeper {
   private readonly queue = new Mutex();
   /** What the disk refused. It is encrypted, so it can outlast a lock until there is room. */
   private unwritten: Uint8Array | null = null;
+  /** A locked session whose edits could not be encrypted. No screen reaches it before an unlock. */
+  private stranded: Session | null = null;
 
   constructor(private readonly file: DurableFile) {}
 
   open(
     decrypt: (bytes: Uint8Array) => Promise<OpenedSafe>,
-  ): Promise<OpenedSafe & { fellBack: boolean }> {
+  ): Promise<OpenedSafe & { fellBack: boolean; edited?: Safe }> {
     return this.queue.runExclusive(async () => {
-      if (this.unwritten) return { ...(await decrypt(this.unwritten)), fellBack: false };
-      const loaded = await this.file.load(decrypt, isDamage);
+      const loaded = this.unwritten
+        ? { value: await decrypt(this.unwritten), fellBack: false }
+        : await this.file.load(decrypt, isDamage);
       if (!loaded) throw new SafeError('notFound');
-      return { ...loaded.value, fellBack: loaded.fellBack };
+      const edited = this.stranded?.safe;
+      this.dropStranded();
+      return { ...loaded.value, fellBack: loaded.fellBack, edited };
     });
   }
 
@@ -79,14 +84,24 @@ export class SafeKeeper {
   }
 
   close(session: Session): Promise<void> {
-    return this.queue.runExclusive(() => session.key.forget());
+    return this.queue.runExclusive(() => {
+      if (hasNewEdits(session)) this.stranded = session;
+      else session.key.forget();
+    });
   }
 
-  private async encrypt(session: Session | null): Promise<void> {
-    if (!session || session.replaced || session.safe === session.encrypted) return;
+  private dropStranded(): void {
+    this.stranded?.key.forget();
+    this.stranded = null;
+  }
+
+  private async encrypt(open: Session | null): Promise<void> {
+    const session = open ?? this.stranded;
+    if (!session || !hasNewEdits(session)) return;
     const { safe, key } = session;
     this.unwritten = await key.encrypt(safe);
     session.encrypted = safe;
+    this.dropStranded();
   }
 
   private async flush(session: Session | null): Promise<void> {
@@ -99,8 +114,8 @@ export class SafeKeeper {
   private async rekeySetAside(oldKey: SafeKey, password: string): Promise<number> {
     let missed = 0;
     const miss = (error: unknown): [] => {
-      // The engine's own refusal means that the old password does not open this one.
-      if (!(error instanceof SafeError)) missed++;
+      // A damaged file counts too, since it might be mended.
+      if (failureOf(error) !== 'wrongCredentials') missed++;
       return [];
     };
     for (const time of await this.file.listSetAside().catch(miss)) {
@@ -108,6 +123,10 @@ export class SafeKeeper {
     }
     return missed;
   }
+}
+
+function hasNewEdits({ replaced, safe, encrypted }: Session): boolean {
+  return !replaced && safe !== encrypted;
 }
 
 async function writeWithKey(file: DurableFile, safe: Safe, key: SafeKey): Promise<Safe> {

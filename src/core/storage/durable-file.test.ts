@@ -173,3 +173,12 @@ test('files with other names are left alone', async () => {
   await file.saveAndDropOlder(pack('new'));
   expect(controls.filePaths()).toContain('box/.DS_Store');
 });
+
+test('a replacement that cannot be put in place leaves the present file there', async () => {
+  const { device, file } = await phoneWith('one');
+  const { move } = device.files;
+  device.files.move = (from, to) =>
+    from.endsWith('.tmp') ? Promise.reject(new Error('Input/output error')) : move(from, to);
+  await expect(file.replace(pack('two'))).rejects.toThrow();
+  expect([await valueOf(file), await setAsideValues(file)]).toEqual(['one', []]);
+});

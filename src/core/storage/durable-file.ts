@@ -96,8 +96,14 @@ export class DurableFile {
     return this.queue.runExclusive(async () => {
       const staged = await this.generations.stage(this.place.name, bytes);
       const time = await this.moveAside(await this.saved());
-      await this.generations.tidyAfter(await this.generations.commit(staged));
-      return time;
+      try {
+        await this.generations.tidyAfter(await this.generations.commit(staged));
+        return time;
+      } catch (error) {
+        const moved = time === null ? [] : await this.generations.of(asideSeries(time));
+        await this.generations.moveTo(this.place.name, moved);
+        throw error;
+      }
     });
   }
 

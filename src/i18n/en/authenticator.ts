@@ -110,7 +110,7 @@ export const authenticator = {
   },
   faults: {
     malformed: 'It is not written as an account.',
-    ambiguous: 'It gives two different values for one setting.',
+    ambiguous: 'It gives two values for one setting, or has other text after its secret.',
     pushOnly:
       'It works only with Microsoft Authenticator. On the setup page, choose to use a different authenticator app.',
     type: 'Merlon makes only TOTP, HOTP and Steam codes.',

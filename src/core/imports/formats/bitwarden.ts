@@ -6,7 +6,7 @@ import { parseKeyOrSetupCode } from '@/core/otp/setup-uri';
 import { type ExportFile, ImportError } from '../export-file';
 import { collectRows, optionalText, readItems, type Row, UNREADABLE_ROW } from '../rows';
 
-const CODE_COLUMN = /login[_ ]totp/i;
+const CODE_COLUMN = /(?:^|[,;\t|])[" ]*login[_ ]totp[" ]*(?:[,;\t|]|$)/im;
 
 const fileSchema = z.object({ encrypted: z.boolean().nullish(), items: z.unknown().optional() });
 const itemSchema = z.object({

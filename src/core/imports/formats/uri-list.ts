@@ -6,14 +6,20 @@ import { missingCodes } from '../google-batch';
 import { collectRows, type Row, UNREADABLE_ROW } from '../rows';
 import { type ExportCode, readExportCode } from './google';
 
+/** A link in quotes, one in a cell up to the next like separator, or else one up to a tab or the next. */
+const LINK =
+  /"(otpauth[^"]*)"|([,;|]) *(otpauth(?:(?!\2)[^\t])*)|otpauth(?:(?![,;\s]+otpauth)[^\t])*/gi;
+/** Other lines are titles and headings. */
+const MAY_HOLD_KEY = /:\/\/|secret=|(?:[a-z2-7]{4}[ -]){3}|[a-z2-7]{16}/i;
+
 /** Null when no line of the text is a setup code or an export code. */
 export function readUriList(text: string): ExportFile | null {
-  const lines = text.split(/\r\n?|\n|[,;\s](?=otpauth)/i).map(unquote);
+  const lines = text.split(/\r\n?|\n/).flatMap(linksIn);
   if (!lines.some((line) => isSetupCode(line) || isExportCode(line))) return null;
 
   const codes: ExportCode[] = [];
   const rows = lines.flatMap((line) => {
-    if (!line || line.startsWith('#')) return null;
+    if (!MAY_HOLD_KEY.test(line)) return null;
     if (!isExportCode(line)) return readLine(line);
     const code = readExportCode(line);
     if (code) codes.push(code);
@@ -25,8 +31,11 @@ export function readUriList(text: string): ExportFile | null {
   };
 }
 
-function unquote(line: string): string {
-  return line.trim().replace(/^"(.*)"$/, '$1');
+/** A line without a link stays as it is, so that it can be named as unreadable. */
+function linksIn(written: string): string[] {
+  const line = written.trim().replace(/^#.*/, '');
+  const links = [...line.matchAll(LINK)].map(([bare, quoted, , cell]) => quoted ?? cell ?? bare);
+  return links.length > 0 ? links : [line.replace(/^"(.*)"$/, '$1')];
 }
 
 function readLine(line: string): Row {

@@ -19,7 +19,13 @@ export async function keysFit(
   cryptography: Cryptography,
 ): Promise<boolean> {
   const { header, headerBytes, headerHmac, payload } = envelope;
-  if (headerHmac) return sameBytes(headerHmac, await signHeader(headerBytes, keys));
+  if (headerHmac) {
+    if (sameBytes(headerHmac, await signHeader(headerBytes, keys))) return true;
+    // Keys that the blocks accept are right, so it is the header's signature that has changed.
+    const blocks = HmacBlockTransform.decrypt(ByteUtils.arrayToBuffer(payload), keys.hmacKey);
+    if (await blocks.catch(() => null)) throw new SafeError('damaged');
+    return false;
+  }
   // Decrypting KDBX 3 fails alike for a wrong key and a cut file. Its known first bytes tell which.
   const start = required(header.streamStartBytes);
   const expected = await applyCipher('encrypt', header, keys.cipherKey, start, cryptography);

@@ -1,12 +1,13 @@
 import { foldText, searchTerms } from '@/core/search';
 
-import { STANDARD_FIELDS } from '../standard-fields';
 import type { EntrySummary, SafeGroup } from '../types';
 import { childText } from '../xml/element';
 import type { StoredField } from '../xml/entry-bytes';
 import { type Contents, groupByParent, isGroup, type Item, itemOf, recycleBinOf } from './contents';
 import { isProtected, readContent } from './read-entry';
 import { hasReference, type References } from './references';
+
+const SHOWN_IN_LISTS = ['Title', 'UserName', 'URL'];
 
 interface Row {
   summary: EntrySummary;
@@ -100,7 +101,7 @@ export function rowOf(item: Item): Row {
 }
 
 function isListed(field: StoredField): boolean {
-  return field.name !== 'Password' && (!isProtected(field) || STANDARD_FIELDS.has(field.name));
+  return field.name !== 'Password' && (!isProtected(field) || SHOWN_IN_LISTS.includes(field.name));
 }
 
 /** Adds what depends on other items, and so cannot be remembered with this one. */

@@ -92,6 +92,18 @@ test('restoring a version keeps the one that it replaces', async () => {
   expect(passwords(restored.history(uuid))).toEqual(['c', 'b', 'a', '']);
 });
 
+test('a restore keeps a version past the size limit, which later costs no other', async () => {
+  const large = '<Binary><Key>scan.pdf</Key><Value Ref="0"/></Binary>';
+  const { safe, uuid } = await oneEntry(
+    '<HistoryMaxSize>400</HistoryMaxSize>',
+    `${large}<History>${entryXml(1, 'Before')}</History>`,
+    { attachments: [new Uint8Array(500)] },
+  );
+  const restored = safe.restoreVersion(uuid, 0);
+  expect(restored.history(uuid)).toMatchObject([{ attachments: [{ size: 500 }] }, {}]);
+  expect(titles(withPasswords(restored, uuid, ['a']).history(uuid))).toEqual(['Before', 'Before']);
+});
+
 test('custom fields can be protected, renamed and removed', async () => {
   const { safe, key, uuid } = await oneEntry(
     '<MemoryProtection><ProtectNotes>True</ProtectNotes></MemoryProtection>',
@@ -100,7 +112,8 @@ test('custom fields can be protected, renamed and removed', async () => {
   const edited = safe
     .updateEntry(uuid, { fields: [field('Kept', 'a'), field('Old', 'b'), field('Gone', 'c')] })
     .updateEntry(uuid, { fields, notes: 'hidden', password: 'hidden' });
-  expect(edited.entry(uuid).fields).toEqual(fields);
+  expect(edited.entry(uuid)).toMatchObject({ fields, notesProtected: true });
+  expect(edited.search('hidden')).toEqual([]);
   expect((await decrypted(await key.encrypt(edited))).xml).not.toContain('hidden');
 });
 

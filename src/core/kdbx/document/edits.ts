@@ -48,12 +48,19 @@ export function restoreVersion(edit: Edit, uuid: string, index: number): void {
   const version = historyOf(item.element).reverse()[index];
   if (!version) throw new SafeError('notFound');
   const restored = withChildText(version, 'UUID', storedUuid(uuid));
-  supersede(edit, item, withPlaceOf(restored, item.element));
+  supersede(edit, item, withPlaceOf(restored, item.element), { sparesOld: true });
 }
 
-function supersede({ draft, now }: Edit, item: Item, successor: XmlElement): void {
+function supersede(
+  { draft, now }: Edit,
+  item: Item,
+  successor: XmlElement,
+  { sparesOld = false } = {},
+): void {
   const old = item.element;
-  const versions = withinLimits([...historyOf(old), asVersion(old)], successor, draft.meta);
+  const replaced = asVersion(old);
+  const spared = sparesOld ? replaced : undefined;
+  const versions = withinLimits([...historyOf(old), replaced], successor, draft.meta, spared);
   const element = markModified(withHistory(successor, versions), timeAfter(modifiedAt(old), now));
   draft.items.set(item.uuid, { ...item, element });
 }

@@ -28,32 +28,33 @@ export function asVersion(entry: XmlElement): XmlElement {
 }
 
 /**
- * The newest versions that the safe's settings allow. An attachment that versions share is stored
- * once, and so counts once: otherwise one large file would cost an entry all its old passwords.
+ * The newest versions that the safe's settings allow, and `spared` whatever they say. One large file
+ * must not cost an entry all its old passwords: a shared attachment counts once, as it is stored
+ * once, and a version that is too large by itself goes alone.
  */
 export function withinLimits(
   versions: XmlElement[],
   current: XmlElement,
   meta: XmlElement,
+  spared?: XmlElement,
 ): XmlElement[] {
-  const counted = new Set<string>();
-  function newAttachmentBytes(version: XmlElement): number {
-    let bytes = 0;
-    for (const { identity, size } of attachmentsOf(version)) {
-      if (!counted.has(identity)) bytes += size;
-      counted.add(identity);
-    }
-    return bytes;
-  }
-  newAttachmentBytes(current);
-
+  const counted = new Set(attachmentsOf(current).map(({ identity }) => identity));
   const maxItems = limit(meta, 'HistoryMaxItems');
-  let room = limit(meta, 'HistoryMaxSize');
+  const maxSize = limit(meta, 'HistoryMaxSize');
+  let room = maxSize;
+
+  function takeRoomFor(version: XmlElement): boolean {
+    const files = attachmentsOf(version).filter(({ identity }) => !counted.has(identity));
+    const size = files.reduce((sum, file) => sum + file.size, textSize(version));
+    if (size > maxSize) return false;
+    files.forEach(({ identity }) => counted.add(identity));
+    room -= size;
+    return room >= 0;
+  }
+
   const kept: XmlElement[] = [];
   for (const version of [...versions].reverse()) {
-    room -= textSize(version) + newAttachmentBytes(version);
-    if (room < 0 || kept.length >= maxItems) break;
-    kept.push(version);
+    if ((kept.length < maxItems && takeRoomFor(version)) || version === spared) kept.push(version);
   }
   return kept.reverse();
 }

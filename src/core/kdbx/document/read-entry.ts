@@ -63,6 +63,9 @@ export function readVersion(entry: XmlElement): EntryVersion {
   return {
     ...readContent(entry),
     modifiedAt: modifiedAt(entry),
+    notesProtected: storedFields(entry).some(
+      (field) => field.name === 'Notes' && isProtected(field),
+    ),
     attachments: attachmentsOf(entry),
   };
 }

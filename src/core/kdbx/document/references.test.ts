@@ -31,6 +31,13 @@ test('lists follow a reference as its target changes, but never to a password', 
   expect(titles(edited.search('sam'))).toEqual([title, 'Harbour Bank']);
 });
 
+test('a deleted entry gives way to a new one of its name', async () => {
+  const { safe } = await openXml(safeXml(bank));
+  const successor = { title: 'Harbour Bank', password: 'new' };
+  const edited = safe.remove(safe.entries[0].uuid).addEntries(safe.rootUuid, [successor]).safe;
+  expect(edited.resolve('{REF:P@T:Harbour Bank}')).toBe('new');
+});
+
 test('a value that refers to itself many times stays small', async () => {
   const loop = `{REF:N@I:${id(1)}}`.repeat(50);
   const { safe } = await openXml(safeXml(entryXml(1, 'Loop', fieldXml('Notes', loop))));

@@ -3,7 +3,7 @@ import { fromHex, toHex } from '@exodus/bytes/hex.js';
 
 import { MAX_REFERENCE_DEPTH, MAX_REFERENCES_PER_VALUE } from '../limits';
 import { STANDARD_FIELDS } from '../standard-fields';
-import { type Contents, isEntry, type Item } from './contents';
+import { type Contents, isEntry, isWithin, type Item, recycleBinOf } from './contents';
 import { fieldText, storedFields } from './read-entry';
 
 const REFERENCE = /\{REF:([TUPANI])@([TUPANIO]):([^{}]+)\}/gi;
@@ -57,7 +57,13 @@ export class References {
     const known = this.columns.get(code);
     if (known) return known;
     const column = new Map<string, Item>();
-    for (const item of [...this.contents.items.values()].filter(isEntry)) {
+    const bin = recycleBinOf(this.contents);
+    const isDeleted = ({ uuid }: Item): boolean => isWithin(this.contents, uuid, bin);
+    const entries = [...this.contents.items.values()].filter(isEntry);
+    for (const item of [
+      ...entries.filter((each) => !isDeleted(each)),
+      ...entries.filter(isDeleted),
+    ]) {
       for (const value of valuesOf(item, code).map((text) => text.toLowerCase())) {
         if (!column.has(value)) column.set(value, item);
       }

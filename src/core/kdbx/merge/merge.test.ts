@@ -139,6 +139,19 @@ test('knows a copy of the same safe, also across versions of the format', async 
   expect(safe.isCopyOf(old.safe)).toBe(false);
 });
 
+test.each([0, 2])('the losing edit is kept with a history of at most %i', async (limit) => {
+  const meta = `<HistoryMaxItems>${limit}</HistoryMaxItems>`;
+  const base = (await openXml(safeXml(entryXml(1, 'Bank'), meta))).safe;
+  const { uuid } = base.entries[0];
+  const phone = base.updateEntry(uuid, { password: 'only here' });
+  const desktop = [...'abcd'].reduce((each, notes) => each.updateEntry(uuid, { notes }), base);
+  for (const result of await bothWays(phone, desktop)) {
+    expect(passwordsOf(result, uuid)).toContain('only here');
+    expect(await merged(result, phone)).toBe(result);
+    expect(await merged(result, desktop)).toBe(result);
+  }
+});
+
 test('after any edits, no live password is lost and merging again changes nothing', async () => {
   await fc.assert(
     fc.asyncProperty(editScript(), fc.constantFrom(0, 5000), async (script, stepMs) => {

@@ -16,12 +16,14 @@ export function mergeEntry(ours: XmlElement, theirs: XmlElement, meta: XmlElemen
   const [winner, loser] = modifiedAt(theirs) > modifiedAt(ours) ? [theirs, ours] : [ours, theirs];
   const history = historyOf(winner);
   const known = new Set([winner, ...history].map(fingerprint));
-  const missing = [...historyOf(loser), asVersion(loser)].filter(
+  // It may hold an edit that exists nowhere else, so the limits do not apply to it.
+  const losingEdit = asVersion(loser);
+  const missing = [...historyOf(loser), losingEdit].filter(
     (version) => !known.has(fingerprint(version)),
   );
   // The missing go first among equals, so that one which the limits dropped is dropped again.
   const all = [...missing, ...history].sort((a, b) => modifiedAt(a) - modifiedAt(b));
-  const versions = withinLimits(all, winner, meta);
+  const versions = withinLimits(all, winner, meta, losingEdit);
   const gainsVersion = missing.some((version) => versions.includes(version));
   return gainsVersion ? withHistory(winner, versions) : winner;
 }
