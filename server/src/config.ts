@@ -26,7 +26,11 @@ const origin = z
 const configSchema = z.object({
   DATABASE_URL: z
     .string({ error: 'must be set to postgresql://USER:PASSWORD@HOST/DATABASE' })
-    .regex(/^postgres(ql)?:\/\//),
+    .regex(/^postgres(ql)?:\/\//)
+    .refine(
+      (url) => URL.canParse(url.replace('@/', '@socket/')),
+      'must be a URL, with any # / ? in its password percent-encoded',
+    ),
   HOST: z.string().default('127.0.0.1'),
   PORT: wholeNumber(0, 65_535).default(8080),
   TRUSTED_PROXIES: commaList(address),

@@ -19,6 +19,14 @@ test('names every wrong setting at start, and quotes no value', async () => {
   expect(stderr).not.toContain('hunter2');
 });
 
+test('names a database password that is not percent-encoded, and quotes none of it', async () => {
+  const DATABASE_URL = 'postgresql://admin:hunter#2@127.0.0.1/x';
+  const { code, stderr } = await site.startServer({ DATABASE_URL }).ended;
+  expect(code).toBe(1);
+  expect(stderr).toContain('percent-encoded');
+  expect(stderr).not.toContain('hunter');
+});
+
 test('says in one line that the database is out of reach', async () => {
   const proxy = await startDatabaseProxy(site.databaseUrl);
   proxy.set('down');

@@ -12,6 +12,8 @@ test.each([
   'Staff, by team; May\n\nName\tEmail address\n\nZoë Example\tzoe@acme.test\n',
   'sep=;\nFirst name;Last name;Email\rZoë;Example;zoe@acme.test',
   'Name,Surname,Email\nZoë,Example,zoe@acme.test\nName,Surname,Email',
+  'Name,First name,Email\nExample,Zoë,zoe@acme.test',
+  'Name,UserPrincipalName,mail\nZoë Example,zoe@corp.local,zoe@acme.test',
   'displayName,givenName,surname,mail\n"Zoë\nExample",Zoë,Example,zoe@acme.test,,',
 ])('reads %j', (text) => {
   expect(read(text)).toEqual([ZOE]);

@@ -19,7 +19,8 @@ const HEADINGS = {
   name: /^((full|display|employee|staff)?name|person|employee|who)$/,
   first: /^(first|given|fore)name(required)?$/,
   last: /^(last|family|sur)name(required)?$/,
-  email: /^((work|primary)?e?mail(address)?(required)?|userprincipalname)$/,
+  email: /^(work|primary)?e?mail(address)?(required)?$/,
+  login: /^userprincipalname$/,
 };
 
 function columnOf(row: string[], heading: RegExp): number {
@@ -84,9 +85,10 @@ function personIn(row: string[], headingRow: string[], rowNumber: number): Perso
   const cell = (heading: RegExp): string =>
     (row[columnOf(headingRow, heading)] ?? '').normalize().replace(/\s+/g, ' ').trim();
   const [whole, first, last] = [cell(HEADINGS.name), cell(HEADINGS.first), cell(HEADINGS.last)];
-  // Beside a "Surname" column, "Name" may hold the first name alone.
-  const name = whole && whole.includes(last) ? whole : `${first || whole} ${last}`.trim();
-  const email = cell(HEADINGS.email);
+  // Beside a column for one part, "Name" may hold the other part alone.
+  const isWhole = whole && whole.includes(last || first);
+  const name = isWhole ? whole : `${first || whole} ${last || whole}`.trim();
+  const email = cell(HEADINGS.email) || cell(HEADINGS.login);
   if (!name && !email) throw refusal('there is neither a name nor an email address');
 
   const { data, error } = personSchema.safeParse({

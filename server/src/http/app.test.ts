@@ -46,6 +46,12 @@ test.each([
   expect(statuses).toEqual(expected);
 });
 
+test('forbids caching its answers', async () => {
+  const { url } = await site.serve();
+  const { headers } = await fetch(`${url}/v1/os-latest?platform=ios`);
+  expect(headers.get('cache-control')).toBe('no-store');
+});
+
 test('lets a browser read answers only from an origin that was allowed', async () => {
   const allowed = async ({ url }, origin) =>
     (await fetch(`${url}/health`, { headers: { origin } })).headers.get(

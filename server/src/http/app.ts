@@ -35,6 +35,11 @@ export async function buildApp(db: Database, config: Config): Promise<FastifyIns
   app.setErrorHandler(answerError);
 
   await app.register(helmet);
+  // A cached reply is kept with its request, which holds a link or a token.
+  app.addHook('onRequest', (_request, reply, done) => {
+    reply.header('cache-control', 'no-store');
+    done();
+  });
   if (config.ALLOWED_ORIGINS.length > 0) {
     await app.register(cors, { origin: config.ALLOWED_ORIGINS, exposedHeaders: ['date'] });
   }

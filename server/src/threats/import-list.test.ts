@@ -106,3 +106,31 @@ test.each([
     expect(await verdicts()).toEqual(['safe', 'malicious']);
   },
 );
+
+test.each([',', ';', '|'])(
+  'a table with %s between its columns replaces no list',
+  async (separator) => {
+    await load('a.test');
+    const table = 'url,threat\nhttp://b.test/login,phishing\nhttp://c.test/?id=1,malware';
+    await expect(load(table.replaceAll(',', separator), '--replace')).rejects.toThrow(
+      'several columns',
+    );
+    expect(await hosts()).toEqual(['a.test']);
+  },
+);
+
+test('a wildcard path covers its host, and an allowed fragment does not clear it', async () => {
+  await load('a.test/*');
+  const allowed = ['--verdict', 'safe', '--category', 'business'];
+  await expect(site.admin('threats', 'add', 'https://a.test/#/page', ...allowed)).rejects.toThrow(
+    'wider',
+  );
+  expect((await site.json('threats', 'explain', 'a.test/login')).verdict).toBe('malicious');
+});
+
+test('an entry added by hand does not make an old import look fresh', async () => {
+  await load('a.test');
+  await site.sql("UPDATE threat_lists SET updated_at = now() - interval '200 days'");
+  await site.admin('threats', 'add', 'b.test', ...PHISHING);
+  expect((await site.json('status')).threatList.state).toBe('stale');
+});

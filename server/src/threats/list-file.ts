@@ -7,6 +7,7 @@ import type { Target } from './target';
 import { whyTooBroad } from './too-broad';
 
 const MAX_LINE_LENGTH = 1_000_000;
+const CELL_SEPARATOR = /[,;|]|%(?:2C|3B|7C)/;
 
 export interface RejectedLine {
   line: number;
@@ -27,11 +28,15 @@ export async function* readListFile(
   { rating, allowBroad, onRejected, onProgress }: ListReading,
 ): AsyncGenerator<Target[]> {
   let line = 0;
+  const entries = { all: 0, withSeparator: 0 };
   for await (const lines of linesOf(file)) {
     const targets: Target[] = [];
     for (const text of lines) {
       line++;
       for (const found of readListLine(text)) {
+        entries.all++;
+        if (CELL_SEPARATOR.test('reason' in found ? text : found.path + found.query))
+          entries.withSeparator++;
         if ('reason' in found) {
           onRejected({ line, text, reason: found.reason });
           continue;
@@ -43,6 +48,12 @@ export async function* readListFile(
     }
     onProgress(line);
     yield targets;
+  }
+  // A URL may hold such a character, so further columns would pass for the end of its path.
+  if (entries.all > 1 && entries.withSeparator > 0.9 * entries.all) {
+    throw new OperatorError(
+      'This is a table of several columns. Keep only the one with the addresses.',
+    );
   }
 }
 

@@ -39,6 +39,7 @@ export function readTarget(written: string): Target | Rejection {
   const text = written
     .replace(AD_BLOCK_RULE, '$1')
     .replace(/^\*?\./, '')
+    .replace(/\/\*$/, '/')
     .replace(/^hxxp(?=s?\[?:)/i, 'http')
     .replace(/\[([.:])\]/g, '$1');
   if (IP_RANGE.test(text)) return { reason: 'IP ranges are not supported' };
@@ -49,6 +50,7 @@ export function readTarget(written: string): Target | Rejection {
   if (!url || !HOST.test(url.host)) return NOT_AN_ADDRESS;
 
   const target = targetOf(url);
+  if (url.href !== url.requestUrl) target.hadFragment = true;
   return isTooLong(target) ? { reason: 'the path and query are too long' } : target;
 }
 

@@ -7,6 +7,8 @@ export interface Target {
   path: string;
   /** Sorted `name=value` pairs joined by "&". */
   query: string;
+  /** It was written with a fragment, which no check carries. */
+  hadFragment?: true;
 }
 
 /** These keep an entry within what PostgreSQL can index, and a look-up small. */

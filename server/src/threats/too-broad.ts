@@ -26,7 +26,12 @@ const COVERS_SHARED_HOST = new Set(SHARED_HOSTS.flatMap((host) => hostAndParents
 const SUFFIX_OPTIONS = { allowPrivateDomains: true, extractHostname: false };
 
 /** Why an entry would judge many unrelated owners at once, if it would. */
-export function whyTooBroad({ host, path }: Target, { verdict }: Rating): string | undefined {
+export function whyTooBroad(
+  { host, path, hadFragment }: Target,
+  { verdict }: Rating,
+): string | undefined {
+  if (hadFragment && verdict === 'safe')
+    return 'wider than written, since a check has no part after "#"';
   if (path) return undefined;
   if (getPublicSuffix(host, SUFFIX_OPTIONS) === host) {
     return 'a public suffix, which covers every site under it';

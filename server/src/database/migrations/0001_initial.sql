@@ -21,9 +21,11 @@ CREATE TABLE threats (
   PRIMARY KEY (host, path, query, list_id)
 );
 
--- One row. The age is null while nothing is blocked.
+-- One row. The age is null while nothing is blocked. Entries added by hand count only where no list
+-- is imported, or one of them would hide a feed that has stopped.
 CREATE VIEW threat_list_age AS
-  SELECT extract(epoch FROM now() - max(updated_at))::float8 / 86400 AS age_days
+  SELECT extract(epoch FROM now() - coalesce(max(updated_at) FILTER (WHERE id <> 0), max(updated_at)))::float8
+  / 86400 AS age_days
   FROM threat_lists
   WHERE blocking_entries > 0;
 
