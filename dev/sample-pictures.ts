@@ -51,6 +51,11 @@ const onScreen = (ground: string, look: CodeLook): Sample => [
 ];
 const skewed = { scale: 14, ink: '#333', paper: '#ccc', transform: 'rotate(17) skewX(8)' };
 
+export function twoCodes(upper: string, lower: string): Sharp {
+  const codes = [code(upper, { scale: 14 }), code(lower, { at: [400, 1400], scale: 9 })];
+  return scene(SCREEN, '#fff', ...codes);
+}
+
 /** The kinds of picture that people import, drawn for tests and the benchmark. */
 export const samplePictures: Record<string, Sample> = {
   plain: alone({}),
@@ -65,10 +70,7 @@ export const samplePictures: Record<string, Sample> = {
   screenshot: onScreen('#f5f5f5', { scale: 14 }),
   'tiny code on a screenshot': onScreen('#f5f5f5', { scale: 2 }),
   'dark screenshot, no margin': onScreen('#121212', { scale: 14, margin: 0 }),
-  'two codes': [
-    [link, other],
-    scene(SCREEN, '#fff', code(link, { scale: 14 }), code(other, { at: [400, 1400], scale: 9 })),
-  ],
+  'two codes': [[link, other], twoCodes(link, other)],
   '12 MP photo': [[link], scene(PHOTO, '#765', code(link, { at: [1800, 900], ...skewed })).jpeg()],
   'no code': [[], scene(SCREEN, '#f5f5f5')],
 };

@@ -1,4 +1,4 @@
-import { samplePictures } from '../dev/sample-pictures';
+import { samplePictures, twoCodes } from '../dev/sample-pictures';
 import { expect, test } from './support/app';
 
 const sample = (name) => samplePictures[name][1].toBuffer();
@@ -18,6 +18,17 @@ test('without the camera, a picture with two codes offers a choice', async ({ ap
   await app.text('Harbour').click();
   await expect(app.button('Copy password')).toBeVisible();
   expect((await app.phone.state()).pictureCopies).toBe(0);
+});
+
+test('a picture with two enrollment codes offers neither', async ({ app, backend }) => {
+  const [mine, theirs] = ['a', 'b'].map((letter) =>
+    JSON.stringify({ ...backend.enrollmentCode, token: letter.repeat(32) }),
+  );
+  await app.open('/scanner');
+  await pick(app, 'Import image', await twoCodes(mine, theirs).toBuffer());
+  await expect(app.text(/^This picture holds several codes/)).toBeVisible();
+  await expect(app.button('Agree and enroll')).toHaveCount(0);
+  await app.checkScreen('managed-several-codes');
 });
 
 test('a damaged picture and one without a code each say so', async ({ app }) => {

@@ -2,6 +2,7 @@ import { router, useFocusEffect } from 'expo-router';
 import { useCallback, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { enrollingStore } from '@/stores/enrolling.store';
 import { type Reading, scanStore } from '@/stores/scan.store';
 
 import { useDevice } from './use-device';
@@ -19,7 +20,8 @@ interface Scanner {
 export function useScanner(): Scanner {
   const { t } = useTranslation('scanner');
   const toast = useToast();
-  const { read, open } = scanStore(useDevice()).getState();
+  const device = useDevice();
+  const { read, open } = scanStore(device).getState();
   const [choices, setChoices] = useState<Reading[]>([]);
   // With two codes in view, the second is reported before the screen has changed.
   const isLeaving = useRef(false);
@@ -40,7 +42,16 @@ export function useScanner(): Scanner {
   }
 
   function offer(readings: Reading[]): void {
-    if (readings.length > 1) setChoices(readings);
+    const enrollments = readings.flatMap(({ payload }) =>
+      payload.kind === 'enrollment' ? payload.code : [],
+    );
+    if (enrollments.length > 1) {
+      // A sheet's codes look alike, and choosing a colleague's would use it up.
+      void enrollingStore(device)
+        .getState()
+        .offer(...enrollments);
+      router.push('/managed/enroll');
+    } else if (readings.length > 1) setChoices(readings);
     else readings.forEach(choose);
   }
 

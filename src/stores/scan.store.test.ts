@@ -54,6 +54,16 @@ describe('a verdict', () => {
     expect(verdict).toMatchObject({ verdict: 'malicious', host: 'bad.test' });
   });
 
+  test('is not lowered by checking what History kept of a link', async () => {
+    answer('forms.test', { verdict: 'malicious', category: 'phishing', ttlSeconds: 0 });
+    await scan('https://forms.test/view?token=abc');
+    answer('forms.test', {});
+    await scanStore(device)
+      .getState()
+      .reopen((await records())[0]);
+    expect(await check()).toMatchObject({ verdict: 'malicious', category: 'phishing' });
+  });
+
   test('for another host is not accepted', async () => {
     answer('a.test', { host: 'b.test' });
     expect(await scan('https://a.test/')).toMatchObject({ basis: 'unverified' });

@@ -2,7 +2,12 @@ import { toHex } from '@exodus/bytes/hex.js';
 import { createStore } from 'zustand';
 
 import type { Inspection } from '@/core/links/inspection';
-import { type LinkVerdict, overallVerdict, unverified } from '@/core/links/verdict';
+import {
+  type HostVerdict,
+  type LinkVerdict,
+  overallVerdict,
+  unverified,
+} from '@/core/links/verdict';
 import type { ScanRecord } from '@/core/scan/history';
 import type { HistoryEntry } from '@/core/scan/history-entry';
 import type { Payload } from '@/core/scan/payload';
@@ -39,6 +44,14 @@ interface ScanActions {
   /** Gets the verdict on a scanned link and those inside it, and notes it on the scan's record. */
   check: (id: string, inspection: Inspection) => Promise<LinkVerdict>;
   close: (scan: OpenScan) => void;
+}
+
+/** History holds such a link in part, and a clean verdict on that part does not clear the whole. */
+function lastingVerdict(scan: OpenScan | null, id: string): HostVerdict[] {
+  if (scan?.record.id !== id || scan.payload?.kind !== 'url') return [];
+  const { secretRemoved, verdict, category } = scan.record;
+  const wasListed = verdict === 'malicious' || verdict === 'inappropriate';
+  return secretRemoved && wasListed ? [{ host: scan.payload.link.host, verdict, category }] : [];
 }
 
 export const scanStore = perDevice((device) => {
@@ -83,6 +96,7 @@ export const scanStore = perDevice((device) => {
 
     async check(id, { links, warnings, ownSiteWarnings }) {
       const answers = await Promise.all(links.map(verdictsStore(device).getState().verdictOn));
+      answers.push(...lastingVerdict(get().current, id));
       const shown = overallVerdict(answers, [...warnings, ...ownSiteWarnings]);
       const withoutSafe = overallVerdict(answers, warnings);
       // A doubt that comes from the safe is recorded as a failed check, which gives nothing away.

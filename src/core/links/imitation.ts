@@ -63,7 +63,8 @@ function disguiseOf(suspect: Suspect, site: Site): LinkWarning['reason'] | null 
   if (looksAlike(suspect, site)) return 'lookAlike';
   if (!suspect.hostLooks.includes(site.looks)) return null;
   if (putsInFront(suspect, site)) return 'inFront';
-  return addsBait(suspect, site) ? 'borrowedName' : null;
+  const namesBrand = site.renown === 'brand' && suspect.name.split(/[\d-]+/).includes(site.name);
+  return namesBrand || addsBait(suspect, site) ? 'borrowedName' : null;
 }
 
 function looksAlike({ name, looks }: Suspect, site: Site): boolean {

@@ -1,15 +1,18 @@
 import { type CanonicalUrl, canonicalUrl } from '@merlon/protocol/canonical-url';
 
 import { percentDecode } from '../otp/uri-parameters';
+import { readAddress } from './address';
 
 /** The most links that are checked for one scan, the scanned one included. */
 export const MAX_LINKS = 8;
 
+/** Elsewhere a bare domain is more likely a label, as in `utm_source`. */
+const DESTINATION = /^(?:[qu]|to|next|\w*(?:ur[il]|link|redirect|target|dest|goto)\w*)=/i;
 const STILL_ENCODED = /^(?:https?)?%/i;
 const WITHOUT_SCHEME = /^(?:[/\\]{2}|(?=www\.))/i;
 
 /**
- * A link, then those that its query or fragment carries, at any depth. Stops at one more than
+ * A link, then those that its path, query or fragment carries, at any depth. Stops at one more than
  * `MAX_LINKS`, so that the caller can tell that some were left out.
  */
 export function withInnerLinks(link: CanonicalUrl): CanonicalUrl[] {
@@ -23,12 +26,18 @@ export function withInnerLinks(link: CanonicalUrl): CanonicalUrl[] {
   return links;
 }
 
-function carriedBy({ href }: CanonicalUrl): CanonicalUrl[] {
+function carriedBy({ href, path }: CanonicalUrl): CanonicalUrl[] {
   const [, ...parameters] = href.replace('?', '&').split(/[&#]/);
-  return parameters.flatMap((parameter) => {
-    let value = percentDecode(parameter.replace(/^[^=:]*=/, ''));
-    while (STILL_ENCODED.test(value) && percentDecode(value) !== value)
-      value = percentDecode(value);
-    return canonicalUrl(value.replace(/^[\s+]+/, '').replace(WITHOUT_SCHEME, 'https://')) ?? [];
-  });
+  return [linkWithin(percentDecode(path)), ...parameters.map(linkIn)].flatMap((link) => link ?? []);
+}
+
+function linkIn(parameter: string): CanonicalUrl | null {
+  let value = percentDecode(parameter.replace(/^[^=:]*=/, ''));
+  while (STILL_ENCODED.test(value) && percentDecode(value) !== value) value = percentDecode(value);
+  const address = value.replace(/^[\s+]+/, '').replace(WITHOUT_SCHEME, 'https://');
+  return (DESTINATION.test(parameter) ? readAddress : canonicalUrl)(address) ?? linkWithin(value);
+}
+
+function linkWithin(text: string): CanonicalUrl | null {
+  return canonicalUrl(/https?:\/\/\S+/i.exec(text)?.[0] ?? '');
 }

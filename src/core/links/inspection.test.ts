@@ -24,6 +24,8 @@ test.each([
   ['www.dhl.de.bad.test', 'inFront', 'dhl.com'],
   ['paypal.secure-login.test', 'inFront', 'paypal.com'],
   ['www.netflix.bad.test', 'inFront', 'netflix.com'],
+  ['dhl-paket.test', 'borrowedName', 'dhl.com'],
+  ['paypal24.test', 'borrowedName', 'paypal.com'],
   ['paypal.tk', 'borrowedName', 'paypal.com'],
   ['apple.account-verify.test', 'borrowedName', 'apple.com'],
   ['secure-netflix-verify.test', 'borrowedName', 'netflix.com'],
@@ -56,6 +58,7 @@ test.each([
   'shopify.test',
   'netflix-fans.wiki.test',
   'amazon.com.co',
+  'finance.test',
   'bücher.test',
   'пример.test',
   'it-компания.test',
@@ -79,10 +82,16 @@ describe('links inside a link', () => {
     'a.test/?to=https%253A%252F%252Fbad.test',
     'a.test/?https://bad.test/',
     'a.test/?to=//bad.test',
+    'a.test/?a=1;url=https://bad.test/',
+    'a.test/click/https:%2F%2Fbad.test%2F',
     'a.test/#/leave?to=https://bad.test/',
     'a.test/?one=https://bad.test/&two=https://bad.test/',
   ])('%s carries one', (address) => {
     expect(inner(address)).toEqual(['https://bad.test/']);
+  });
+
+  test('may lack their scheme in a parameter that names a destination', () => {
+    expect(inner('a.test/?utm_source=example.org&q=example.com')).toEqual(['https://example.com/']);
   });
 
   test('are followed to any depth', () => {

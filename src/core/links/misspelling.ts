@@ -14,7 +14,8 @@ export function readsAs(name: string, real: string): boolean {
 export function isSlipOf(name: string, real: string): boolean {
   const changes = distance(name, real);
   if (changes > 2) return false;
-  const isTypo = changes === 1 && real.length >= LONG_NAME;
+  // Another first letter makes another word: "finance" does not pass for "binance".
+  const isTypo = changes === 1 && real.length >= LONG_NAME && name[0] === real[0];
   return isTypo || squeezed(name) === squeezed(real) || isSwapped(name, real);
 }
 

@@ -12,8 +12,9 @@ export function splitEscaped(text: string, separator: ';' | ','): string[] {
   return [...parts, text.slice(start)];
 }
 
+/** Nothing escapes a letter or a digit, so a backslash before one is data. */
 export function unescaped(text: string): string {
-  return text.replace(/\\([^])/g, '$1');
+  return text.replace(/\\([^a-z\d])/gi, '$1');
 }
 
 export function escaped(text: string): string {

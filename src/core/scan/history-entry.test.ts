@@ -37,6 +37,15 @@ test.each([
   `WIFI:S:Harbour;PW:${WORD};;`,
   `WIFI:S:Harbour;P:first;${WORD};;`,
   `Network: Harbour\nPassword: ${WORD}`,
+  ...['Key:', 'Pass:', 'PW =', 'WPA key:', 'Password', 'Password/PIN:'].map(
+    (label) => `Harbour\n${label} ${WORD}`,
+  ),
+  `SSID: Harbour\nClave: ${WORD}`,
+  `{"name":"Harbour","pass":"${WORD}"}`,
+  `WIFI:S:Harbour,T:WPA,K:${WORD}`,
+  `https://example.com/login?user=ana&pw=${WORD}`,
+  `https://example.com/login\nUser: ana\nPassword: ${WORD}`,
+  `https://example.com/login User: ana Password: ${WORD}`,
   `password:a@${WORD}`,
   `WIFI:T:WPA;P:a@${WORD};;`,
   `Wi-Fi: Harbour / ${WORD}`,
@@ -83,6 +92,7 @@ test.each([
   'https://guestwifi:8443/login',
   '4006381333931',
   'steam is hot',
+  'Turkey: 12.50',
 ])('%j is kept whole', (text) => {
   expect(entryOf(text)).toMatchObject({ raw: text, secretRemoved: false });
 });

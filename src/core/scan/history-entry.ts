@@ -9,7 +9,7 @@ import { wifiCodeWithoutPassword } from './wifi';
 export type HistoryEntry = Pick<ScanRecord, 'kind' | 'title' | 'raw' | 'secretRemoved'>;
 
 // In a malformed Wi-Fi code the name runs on into the password field.
-const RUN_ON_PASSWORD = /(?:P|\b(?:p|[Pp][Ww]|[Pp]ass|PASS))[:=][^]*/;
+const RUN_ON_PASSWORD = /(?:P|\b(?:[Kp]|[Pp][Ww]|[Pp]ass|PASS))[:=][^]*/;
 
 /**
  * What History may keep of a scan. A code that was understood is written anew from its harmless

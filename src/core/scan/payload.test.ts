@@ -15,6 +15,10 @@ describe('Wi-Fi codes', () => {
     ['WIFI:S:"C0FFEE";P:"quoted";;', { ssid: 'C0FFEE', password: '"quoted"' }],
     ['WIFI:S:Room ;P: two words \n', { ssid: 'Room ', password: ' two words ' }],
     ['WIFI:T:WPA;\nS:Attic;\nP:lamp;\n;', { ssid: 'Attic', password: 'lamp' }],
+    ['WIFI:S:a;P:ab\\cd;;', { password: 'ab\\cd' }],
+    ['WIFI:P:pa;ss;word;S:Inn;;', { ssid: 'Inn', password: 'pa;ss;word' }],
+    ['WIFI:S:Inn;P:pa;ss;;thanks', { ssid: 'Inn', password: 'pa;ss' }],
+    ['WIFI:T:nopass;S:a;P:None;;', { security: 'open', password: '' }],
     ['WIFI:T:sae;S:a;P:b;;', { security: 'WPA3' }],
     ['WIFI:T:WPA;R:1;S:a;P:b;;', { security: 'WPA3' }],
     ['WIFI:T:WPA2/WPA3;S:a;P:b;;', { security: 'WPA' }],
@@ -141,6 +145,7 @@ test.each([
   'javascript:void(0)//https://example.com',
   'URLTO:Prize:javascript:void(0)',
   'WIFI:T:WPA;P:orphan;;',
+  'https://bad.test\nThanks',
   'BEGIN:VCARD\nEND:VCARD',
   '{"server":"https://mdm.example"}',
 ])('%j stays text', (text) => {

@@ -11,20 +11,25 @@ function anyOf(...patterns: string[]): RegExp {
 const COLON = `\\\\?${anyForm(':')}`;
 const SLASH = anyForm('/\\');
 const QUOTE = anyForm('"\'');
-const SECRET_NAME =
-  '(?:secret|token|pass(?:word|wort|wd|phrase|code)|pwd|psk|(?:private|preshared|api)[ _-]?key)';
+const LONG_NAMES =
+  'secret|token|pass(?:word|wort|wd|phrase|code)|pwd|psk|(?:private|preshared|api)[ _-]?key';
+const SECRET_NAME = `(?:${LONG_NAMES}|(?<![a-z])(?:pass|pw|pin|key))`;
 
 /** The start of a setup, Wi-Fi or enrollment code. A host and its port are not one. */
 const SECRET_CODE = anyOf(
   `(?:otpauth(?:-migration)?|phonefactor|motp|wi-?fi ?)${COLON}(?!\\d+/)`,
   `steam${COLON}${SLASH}`,
   `${QUOTE}token${QUOTE}`,
+  // Words that followed a link, and became part of it.
+  `%20${SECRET_NAME}${COLON}`,
 );
 
 /** What gives a secret away in free text, or when the start of its code is missing or mistyped. */
 const SECRET_LABEL = anyOf(
   `${SECRET_NAME}(?:${anyForm('"\'\\ ')}|[\\s”’]|&quot;){0,8}${anyForm(':="')}`,
   '\\{(?=[^{]*"server")',
+  '\\bpasswor[dt]\\b',
+  '\\bSSID\\W?[:=]',
   'offline/?\\?data=',
   '(?:^|[;:])\\s?P:',
   'PRIVATE KEY-----',

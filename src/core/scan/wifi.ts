@@ -1,4 +1,4 @@
-import { escaped, fieldsOf, unescaped } from './escaped-text';
+import { escaped, fieldsOf, splitEscaped, unescaped } from './escaped-text';
 
 export interface WifiNetwork {
   ssid: string;
@@ -9,15 +9,16 @@ export interface WifiNetwork {
 
 /** Null without a network name. */
 export function readWifi(code: string): WifiNetwork | null {
-  const values = fieldsOf(code);
+  const values = fieldsOf(withWholePassword(code));
   const first = (key: string): string => values(key)[0] ?? '';
   const ssid = textOf(first('S'));
   const password = textOf(first('P'));
   if (!ssid) return null;
+  const security = securityOf(first('T'), first('R'), password);
   return {
     ssid,
-    security: securityOf(first('T'), first('R'), password),
-    password,
+    security,
+    password: security === 'open' && /^(?:none|null|nopass)$/i.test(password) ? '' : password,
     hidden: /^true/i.test(first('H')),
   };
 }
@@ -25,6 +26,21 @@ export function readWifi(code: string): WifiNetwork | null {
 export function wifiCodeWithoutPassword({ ssid, security, hidden }: WifiNetwork): string {
   const type = security === 'open' ? 'nopass' : security;
   return `WIFI:T:${type};S:${escaped(ssid)};${hidden ? 'H:true;' : ''};`;
+}
+
+/**
+ * Some generators leave a password's semicolons unescaped. A piece without a key rejoins only the
+ * password: on the name, which History keeps, it could carry a secret.
+ */
+function withWholePassword(code: string): string {
+  let inPassword = false;
+  return splitEscaped(code, ';')
+    .map((piece, index) => {
+      const rejoins = inPassword && !/^\s*(?:[\w-]+:|$)/.test(piece);
+      inPassword = rejoins || /^\s*(?:WIFI:\s*)?P:/i.test(piece);
+      return index === 0 ? piece : `${rejoins ? '\\' : ''};${piece}`;
+    })
+    .join('');
 }
 
 /** Bare quotes around a value that looks like hex only mark it as text. */
