@@ -27,7 +27,7 @@ export function createKeychain(
   function assertReachable(item: KeychainItem): void {
     assertAlive(app);
     const { keychainFails, screenLocked } = phone.getState();
-    if (keychainFails || (screenLocked && item.access !== 'background')) {
+    if (keychainFails || (screenLocked && !['background', 'restorable'].includes(item.access))) {
       throw new Error('The keychain is not available');
     }
   }

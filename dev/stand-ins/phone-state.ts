@@ -40,7 +40,7 @@ export interface Conditions {
 
   /** Every keychain call rejects. */
   keychainFails: boolean;
-  /** Only `background` keychain items can be reached. */
+  /** Only `background` and `restorable` keychain items can be reached. */
   screenLocked: boolean;
   disk: 'healthy' | 'full' | 'shortWrites' | 'unreadable';
 }

@@ -29,6 +29,11 @@ export function createNetwork(phone: PhoneStore, systemUi: SystemUi): Network {
       if (kind !== 'wifi') return { kind, vpn, ssid: null, address: null };
       return { kind, vpn, ssid: locationPermission === 'granted' ? ssid : null, address };
     },
+    subscribe: (listener) =>
+      phone.subscribe((now, before) => {
+        const marks = ['networkKind', 'ssid', 'address'] as const;
+        if (marks.some((mark) => now[mark] !== before[mark])) listener();
+      }),
   };
 }
 

@@ -35,6 +35,16 @@ test('gives the reply and the server’s time', async () => {
   expect(onServerTime).toHaveBeenCalledWith(1_700_000_000_000);
 });
 
+test('asks the system not to keep the request', async () => {
+  const asked = [];
+  const client = await clientOf((request, reply) => {
+    asked.push(request.headers['cache-control']);
+    reply.end('{"ok":true}');
+  });
+  await client(call);
+  expect(asked).toEqual(['no-store']);
+});
+
 test('follows no redirect', async () => {
   const paths = [];
   const client = await clientOf((request, reply) => {

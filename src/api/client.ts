@@ -34,6 +34,8 @@ export function createClient(baseURL: string, onServerTime: (time: number) => vo
     // A phone's XMLHttpRequest follows every redirect; its fetch can be told not to.
     adapter: 'fetch',
     fetchOptions: { redirect: 'manual' },
+    // iOS would otherwise keep each request, with its link or token, in a cache on the disk.
+    headers: { 'Cache-Control': 'no-store' },
     validateStatus: null,
   });
 

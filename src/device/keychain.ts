@@ -3,6 +3,8 @@ export type KeychainItem =
   | { name: string; access: 'whenUnlocked' }
   /** Readable by background work on a locked phone; never leaves this device. */
   | { name: string; access: 'background' }
+  /** Readable on a locked phone, and may follow an encrypted backup. */
+  | { name: string; access: 'restorable' }
   /** Asks for a face or finger, and is lost when the enrolled ones change. */
   | { name: string; access: 'biometric'; prompt: string };
 

@@ -15,4 +15,6 @@ export interface Network {
   isOnline(): Promise<boolean>;
   /** Read afresh, never from a cache. */
   connection(): Promise<Connection>;
+  /** Tells when the connection may have changed. Returns the function that unsubscribes. */
+  subscribe(listener: () => void): () => void;
 }

@@ -14,5 +14,6 @@ export function useConnection(): [connection: Connection | null, readAgain: () =
   const device = useDevice();
   const [connection, readAgain] = usePhoneFact(readConnection);
   useEffect(() => wifiStore(device).subscribe(readAgain), [device, readAgain]);
+  useEffect(() => device.network.subscribe(readAgain), [device, readAgain]);
   return [connection, readAgain];
 }

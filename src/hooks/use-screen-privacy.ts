@@ -1,5 +1,5 @@
-import { useFocusEffect } from 'expo-router';
-import { useCallback, useId } from 'react';
+import { useIsFocused } from 'expo-router';
+import { useId, useLayoutEffect } from 'react';
 
 import { useDevice } from './use-device';
 
@@ -7,11 +7,11 @@ import { useDevice } from './use-device';
 export function useScreenPrivacy(needed = true): void {
   const { screenPrivacy } = useDevice();
   const key = useId();
-  useFocusEffect(
-    useCallback(() => {
-      if (!needed) return undefined;
-      screenPrivacy.hold(key);
-      return () => screenPrivacy.release(key);
-    }, [key, needed, screenPrivacy]),
-  );
+  const isPrivate = useIsFocused() && needed;
+  // A focus effect would start a frame after the secret is drawn.
+  useLayoutEffect(() => {
+    if (!isPrivate) return undefined;
+    screenPrivacy.hold(key);
+    return () => screenPrivacy.release(key);
+  }, [isPrivate, key, screenPrivacy]);
 }

@@ -26,12 +26,12 @@ interface AppLockActions {
   acceptPasscodeRemoval: () => void;
 }
 
-/** The system may wipe the preferences, which must not turn the lock off. */
+/** Neither wiped preferences nor a move to a new iPhone may turn the lock off. */
 function inKeychain(keychain: Keychain): Preferences {
   return {
-    getItem: (name) => keychain.get({ name, access: 'background' }),
-    setItem: (name, value) => keychain.set({ name, access: 'background' }, value),
-    removeItem: (name) => keychain.remove({ name, access: 'background' }),
+    getItem: (name) => keychain.get({ name, access: 'restorable' }),
+    setItem: (name, value) => keychain.set({ name, access: 'restorable' }, value),
+    removeItem: (name) => keychain.remove({ name, access: 'restorable' }),
   };
 }
 

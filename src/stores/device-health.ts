@@ -1,5 +1,6 @@
 import type { DeviceHealth } from '@merlon/protocol/managed';
 
+import { standingResult } from '@/core/wifi/record';
 import type { Device } from '@/device/device';
 
 import { osStore } from './os.store';
@@ -18,7 +19,7 @@ export async function readDeviceHealth(device: Device): Promise<DeviceHealth> {
     osState: os.getState().state,
     patchLevel: system.patchLevel() || undefined,
     passcodeSet: await screenLock.isSet(),
-    wifiResult: wifi.getState().checks[0]?.result ?? null,
+    wifiResult: standingResult(wifi.getState().checks),
     safeState: status === 'none' || status === 'unlocked' ? status : 'locked',
     appVersion: system.appVersion,
   };

@@ -1,5 +1,5 @@
 import { type ReactElement, type ReactNode, type Ref, useState } from 'react';
-import { TextInput, type TextInputProps, View } from 'react-native';
+import { Platform, TextInput, type TextInputProps, View } from 'react-native';
 
 import { usePalette } from '@/theme/use-palette';
 
@@ -72,6 +72,8 @@ export function Field({
             spellCheck={false}
             importantForAutofill="no"
             secureTextEntry={secret && !revealed}
+            // Any other iOS keyboard turns a revealed secret's quotes and dashes into curly ones.
+            keyboardType={revealed && Platform.OS === 'ios' ? 'ascii-capable' : undefined}
             cursorColor={palette.accent}
             textAlignVertical={input.multiline ? 'top' : 'center'}
             className={`px-0 pb-2 pt-[26px] font-regular text-[16px] text-text web:outline-none ${input.multiline ? 'min-h-28' : 'min-h-input'}`}

@@ -1,6 +1,6 @@
 import type { OsState } from '@merlon/protocol/os-version';
 
-import { ranOn, type WifiCheck } from '@/core/wifi/record';
+import { ranOn, reachedVerdict, type WifiCheck } from '@/core/wifi/record';
 import type { Connection } from '@/device/network';
 
 /** A good result older than this no longer counts as well. */
@@ -33,10 +33,6 @@ const MOST_URGENT_FIRST = [
   'checkWifiLater',
 ] as const;
 export type Advice = (typeof MOST_URGENT_FIRST)[number];
-
-function reachedVerdict({ result }: WifiCheck): boolean {
-  return result === 'safe' || result === 'suspicious';
-}
 
 /** What is worth doing, most urgent first. All is well only when this is empty. */
 export function adviceFor(facts: HealthFacts): Advice[] {

@@ -61,3 +61,17 @@ export function checkToShow(checks: WifiCheck[], connection: Connection): WifiCh
   const [last] = checks;
   return last?.result === 'failed' ? last : checks.find((check) => ranOn(check, connection));
 }
+
+export function reachedVerdict({ result }: WifiCheck): boolean {
+  return result === 'safe' || result === 'suspicious';
+}
+
+/** The newest check's result, except that a failure lifts no warning about its network. */
+export function standingResult(checks: WifiCheck[]): WifiCheck['result'] | null {
+  const [last] = checks;
+  if (last?.result !== 'failed') return last?.result ?? null;
+  const verdict = checks.find(
+    (check) => reachedVerdict(check) && looksLikeSameNetwork(check, last),
+  );
+  return verdict?.result === 'suspicious' ? 'suspicious' : 'failed';
+}

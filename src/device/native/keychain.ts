@@ -10,6 +10,8 @@ function optionsFor(item: KeychainItem): SecureStore.SecureStoreOptions {
       return { keychainAccessible: SecureStore.WHEN_UNLOCKED };
     case 'background':
       return { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };
+    case 'restorable':
+      return { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK };
     case 'biometric':
       return {
         keychainAccessible: SecureStore.WHEN_PASSCODE_SET_THIS_DEVICE_ONLY,

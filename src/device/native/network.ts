@@ -23,6 +23,17 @@ async function readConnection(): Promise<Connection> {
   return { kind, vpn, ssid: null, address: null };
 }
 
+function subscribe(listener: () => void): () => void {
+  let last: string | undefined;
+  // netinfo also calls back after each reading, so a listener that reads would never stop.
+  return NetInfo.addEventListener((state) => {
+    const marks =
+      state.type === 'wifi' ? `${state.details.ssid} ${state.details.ipAddress}` : state.type;
+    if (marks !== last) listener();
+    last = marks;
+  });
+}
+
 export function createNetwork(): Network {
   // Left alone, netinfo on iOS polls a Google host every minute.
   NetInfo.configure({ reachabilityShouldRun: () => false, shouldFetchWiFiSSID: true });
@@ -35,5 +46,6 @@ export function createNetwork(): Network {
     // Android's `isConnected` is false on a working network whose kind it cannot name.
     isOnline: async () => (await getNetworkStateAsync()).type !== NetworkStateType.NONE,
     connection: readConnection,
+    subscribe,
   };
 }

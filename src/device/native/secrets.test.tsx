@@ -16,6 +16,7 @@ describe('keychain', () => {
       { name: 'key', access: 'background' },
       { keychainAccessible: store.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY },
     ],
+    [{ name: 'key', access: 'restorable' }, { keychainAccessible: store.AFTER_FIRST_UNLOCK }],
     [
       biometric,
       {
@@ -60,7 +61,7 @@ describe('screen privacy', () => {
   beforeAll(() => jest.useFakeTimers());
   afterAll(() => jest.useRealTimers());
 
-  test('lasts until the last key is released', async () => {
+  test('lasts until the last private screen has slid away', async () => {
     const privacy = createScreenPrivacy();
     privacy.hold('list');
     privacy.hold('entry');
@@ -71,6 +72,11 @@ describe('screen privacy', () => {
     expect(capture.allowScreenCapture).not.toHaveBeenCalled();
     expect(jest.getTimerCount()).toBe(0);
     privacy.release('list');
+    privacy.hold('next');
+    await jest.runAllTimersAsync();
+    privacy.release('next');
+    expect(capture.allowScreenCapture).not.toHaveBeenCalled();
+    await jest.runAllTimersAsync();
     expect(capture.allowScreenCapture).toHaveBeenCalledTimes(1);
   });
 

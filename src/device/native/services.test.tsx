@@ -34,6 +34,20 @@ describe('network', () => {
     expect(fetch).not.toHaveBeenCalled();
   });
 
+  test('tells of a change, and not of a mere reading', async () => {
+    connect('wifi', 'WIFI', { ssid: 'Home' });
+    const network = createNetwork();
+    const listener = jest.fn();
+    const unsubscribe = network.subscribe(listener);
+    await network.connection();
+    await network.connection();
+    expect(listener).toHaveBeenCalledTimes(1);
+    connect('wifi', 'WIFI', { ssid: 'Airport' });
+    await network.connection();
+    expect(listener).toHaveBeenCalledTimes(2);
+    unsubscribe();
+  });
+
   test('sees a VPN in the way that this system shows one', async () => {
     connect(...(android ? ['vpn', 'VPN'] : ['wifi', 'UNKNOWN']));
     expect((await createNetwork().connection()).vpn).toBe(true);
