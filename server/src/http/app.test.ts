@@ -46,10 +46,15 @@ test.each([
   expect(statuses).toEqual(expected);
 });
 
-test('forbids caching its answers', async () => {
+test('forbids caching its answers, or showing one as a page', async () => {
   const { url } = await site.serve();
   const { headers } = await fetch(`${url}/v1/os-latest?platform=ios`);
-  expect(headers.get('cache-control')).toBe('no-store');
+  expect(Object.fromEntries(headers)).toMatchObject({
+    'cache-control': 'no-store',
+    'content-security-policy': "default-src 'none';frame-ancestors 'none'",
+    'strict-transport-security': expect.stringContaining('max-age'),
+    'x-content-type-options': 'nosniff',
+  });
 });
 
 test('lets a browser read answers only from an origin that was allowed', async () => {

@@ -1,5 +1,4 @@
 import cors from '@fastify/cors';
-import helmet from '@fastify/helmet';
 import rateLimit from '@fastify/rate-limit';
 import swagger from '@fastify/swagger';
 import Fastify, { type FastifyInstance, LogController } from 'fastify';
@@ -16,6 +15,7 @@ import { answerError } from './errors';
 import { healthRoutes } from './health.routes';
 import { managedRoutes } from './managed.routes';
 import { osLatestRoutes } from './os-latest.routes';
+import { addSecurityHeaders } from './security-headers';
 import { urlCheckRoutes } from './url-check.routes';
 
 const MAX_BODY_BYTES = 16 * 1024;
@@ -34,12 +34,7 @@ export async function buildApp(db: Database, config: Config): Promise<FastifyIns
   app.setSerializerCompiler(serializerCompiler);
   app.setErrorHandler(answerError);
 
-  await app.register(helmet);
-  // A cached reply is kept with its request, which holds a link or a token.
-  app.addHook('onRequest', (_request, reply, done) => {
-    reply.header('cache-control', 'no-store');
-    done();
-  });
+  await addSecurityHeaders(app);
   if (config.ALLOWED_ORIGINS.length > 0) {
     await app.register(cors, { origin: config.ALLOWED_ORIGINS, exposedHeaders: ['date'] });
   }
