@@ -51,6 +51,10 @@ module.exports = defineConfig([
           selector: "Identifier[name='getRandomBytes']",
           message: 'It falls back to Math.random in development builds. Use getRandomValues.',
         },
+        {
+          selector: 'Identifier[name=/^(useDeferredValue|useTransition|startTransition)$/]',
+          message: 'FlashList changes its state as it renders, and crashes if React starts over.',
+        },
       ],
     },
   },

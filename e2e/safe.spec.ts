@@ -120,6 +120,16 @@ test('a large safe is searched, and an entry moved from its form', async ({ app,
   await expect(app.text('Generated › Group 12')).toBeVisible();
 });
 
+test('the search takes keys faster than it draws rows', async ({ safe, page }) => {
+  await safe.import(await generateSafe(1500));
+  await page.getByRole('searchbox').fill('cafe 1402');
+  for (let pause = 0; pause < 450; pause += 30) {
+    await page.waitForTimeout(pause);
+    for (const key of ['Backspace', 'Backspace', '0', '2']) await page.keyboard.press(key);
+  }
+  await expect(safe.row('Café Lumen 1402')).toBeVisible();
+});
+
 test('auto-lock clears every open screen, and gives a half-typed entry back', async ({
   app,
   safe,

@@ -1,5 +1,5 @@
 import type { FlashListRef } from '@shopify/flash-list';
-import { type ReactElement, useDeferredValue, useMemo, useRef, useState } from 'react';
+import { type ReactElement, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -56,7 +56,7 @@ export function GroupScreen({ safe, uuid }: { safe: Safe; uuid: string }): React
   const { nameOf } = useGroupNames(safe);
   const listRef = useRef<FlashListRef<SafeListItem>>(null);
   const [typed, setTyped] = useState('');
-  const query = useDeferredValue(typed.trim());
+  const query = typed.trim();
 
   const items = useMemo(() => {
     if (query) return safe.search(query);
