@@ -1,5 +1,5 @@
-import type { ReactElement } from 'react';
-import { Pressable, type PressableProps } from 'react-native';
+import { type ReactElement, useRef } from 'react';
+import { type GestureResponderEvent, Pressable, type PressableProps } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withSpring } from 'react-native-reanimated';
 
 // Reanimated skips a spring by itself when the system asks for reduced motion.
@@ -11,13 +11,26 @@ export interface TouchableProps extends Omit<PressableProps, 'onPressIn' | 'onPr
   grow?: boolean;
 }
 
-export function Touchable({ pressedScale = 0.96, grow, ...rest }: TouchableProps): ReactElement {
+export function Touchable(props: TouchableProps): ReactElement {
+  const { pressedScale = 0.96, grow, onPress, ...rest } = props;
   const scale = useSharedValue(1);
   const spring = useAnimatedStyle(() => ({ transform: [{ scale: scale.get() }] }));
+  const justPressed = useRef(false);
+
+  // Taps made while the app is busy arrive together, before a render can disable or remove the
+  // button. A second Delete would then erase what the first had put in the recycle bin.
+  function pressOnce(event: GestureResponderEvent): void {
+    if (justPressed.current) return;
+    justPressed.current = true;
+    queueMicrotask(() => (justPressed.current = false));
+    onPress?.(event);
+  }
+
   return (
     <Animated.View style={[spring, grow && { flex: 1 }]}>
       <Pressable
         role="button"
+        onPress={pressOnce}
         onPressIn={() => scale.set(withSpring(pressedScale, SPRING))}
         onPressOut={() => scale.set(withSpring(1, SPRING))}
         {...rest}
