@@ -33,6 +33,7 @@ const SCANS = [
   'http://[2001:DB8:0::1]:8080/',
   'https://rnybank.example/',
   'https://bit.ly/x?next=https%3A%2F%2Fpaypa1.com%2F',
+  'https://0-pple--43d-com.translate.goog/amp/s/paypa1.com?_x_tr_enc=0',
   'WIFI:S:Caf\\;é;T:WPA;P:a\\:b\\\\c;H:true;;',
   'BEGIN:VCARD\r\nVERSION:2.1\r\nN;CHARSET=SHIFT_JIS;ENCODING=QUOTED-PRINTABLE:=8E=52=93=63\r\nEND:VCARD',
   'BEGIN:VCARD\nVERSION:2.1\nFN;CHARSET=ISO-8859-1;QUOTED-PRINTABLE:Caf=E9\nTEL:1\nEND:VCARD',

@@ -2,6 +2,7 @@ import { type CanonicalUrl, canonicalUrl } from '@merlon/protocol/canonical-url'
 
 import { percentDecode } from '../otp/uri-parameters';
 import { readAddress } from './address';
+import { ampPage, translatedPage } from './mirrored-page';
 
 /** The most links that are checked for one scan, the scanned one included. */
 export const MAX_LINKS = 8;
@@ -12,7 +13,7 @@ const STILL_ENCODED = /^(?:https?)?%/i;
 const WITHOUT_SCHEME = /^(?:[/\\]{2}|(?=www\.))/i;
 
 /**
- * A link, then those that its path, query or fragment carries, at any depth. Stops at one more than
+ * A link, then those that it carries or mirrors, at any depth. Stops at one more than
  * `MAX_LINKS`, so that the caller can tell that some were left out.
  */
 export function withInnerLinks(link: CanonicalUrl): CanonicalUrl[] {
@@ -26,16 +27,23 @@ export function withInnerLinks(link: CanonicalUrl): CanonicalUrl[] {
   return links;
 }
 
-function carriedBy({ href, path }: CanonicalUrl): CanonicalUrl[] {
-  const [, ...parameters] = href.replace('?', '&').split(/[&#]/);
-  return [linkWithin(percentDecode(path)), ...parameters.map(linkIn)].flatMap((link) => link ?? []);
+function carriedBy(outer: CanonicalUrl): CanonicalUrl[] {
+  const path = percentDecode(outer.path);
+  const [, ...parameters] = outer.href.replace('?', '&').split(/[&#]/);
+  return [
+    translatedPage(outer),
+    ampPage(path + outer.query),
+    linkWithin(path),
+    ...parameters.map(linkIn),
+  ].flatMap((link) => link ?? []);
 }
 
 function linkIn(parameter: string): CanonicalUrl | null {
   let value = percentDecode(parameter.replace(/^[^=:]*=/, ''));
   while (STILL_ENCODED.test(value) && percentDecode(value) !== value) value = percentDecode(value);
   const address = value.replace(/^[\s+]+/, '').replace(WITHOUT_SCHEME, 'https://');
-  return (DESTINATION.test(parameter) ? readAddress : canonicalUrl)(address) ?? linkWithin(value);
+  const read = DESTINATION.test(parameter) ? readAddress : canonicalUrl;
+  return read(address) ?? ampPage(value) ?? linkWithin(value);
 }
 
 function linkWithin(text: string): CanonicalUrl | null {

@@ -90,6 +90,33 @@ describe('links inside a link', () => {
     expect(inner(address)).toEqual(['https://bad.test/']);
   });
 
+  test.each([
+    'www.google.com/amp/s/sign-in.example.com/a?b=1',
+    'www.google.co.uk/amp/sign-in.example.com/a?b=1',
+    'www.google.com//AMP/s/sign-in%2Eexample.com%2Fa?b=1',
+    'sign--in-example-com.cdn.ampproject.org/c/s/sign-in.example.com/a?b=1',
+    'sign--in-example-com.bing-amp.com/v/s/sign-in.example.com/a?b=1',
+    'www.google.com/url?q=amp/s/sign-in.example.com/a%3Fb%3D1',
+    'sign--in-example-com.translate.goog/a?_x_tr_sl=en&b=1&_x_tr_tl=de',
+  ])('%s shows another site’s page', (address) => {
+    expect(inner(address)).toEqual(['https://sign-in.example.com/a?b=1']);
+  });
+
+  test.each([
+    ['www.google.com/amp/s/example.com/two%20words', 'example.com'],
+    ['1-en--us-example-com.translate.goog/?_x_tr_enc=1', 'en-us.example.com'],
+    ['0-bcher--kva-de.translate.goog/?_x_tr_enc=0', 'xn--bcher-kva.de'],
+    ['0-example-com.translate.goog/', '0.example.com'],
+    ['ple-com.translate.goog/?_x_tr_hp=www-exam', 'www.example.com'],
+  ])('%s mirrors %s', (address, host) => {
+    expect(inner(address).map((link) => new URL(link).host)).toEqual([host]);
+  });
+
+  test.each(['news.test/amp/story.html', 'shop.test/c/notes.md', 'translate.goog/about'])(
+    '%s shows its own page',
+    (address) => expect(inner(address)).toEqual([]),
+  );
+
   test('may lack their scheme in a parameter that names a destination', () => {
     expect(inner('a.test/?utm_source=example.org&q=example.com')).toEqual(['https://example.com/']);
   });
