@@ -13,6 +13,7 @@ import { sameBytes } from '@/core/bytes';
 
 import { SafeError } from '../errors';
 import { MAX_FILE_BYTES } from '../limits';
+import { AttachmentPool } from './attachment-pool';
 import { checkCipher } from './cipher';
 import { checkKdf } from './kdf';
 
@@ -31,7 +32,9 @@ export interface Envelope {
 
 /** kdbxweb's header reads and writes attachments through the pool of a database object. */
 export function newContext(): KdbxContext {
-  return new KdbxContext({ kdbx: new Kdbx() });
+  const kdbx = new Kdbx();
+  kdbx.binaries = new AttachmentPool();
+  return new KdbxContext({ kdbx });
 }
 
 /** Refuses whatever can be refused before the key is derived. */
