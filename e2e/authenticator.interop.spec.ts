@@ -20,7 +20,6 @@ function keePassCode(file, title) {
 
 test('a scanned setup code gives oathtool’s code after a reload', async ({
   app,
-  page,
   authenticator,
 }) => {
   const secret = secretOf('scanned');
@@ -32,7 +31,7 @@ test('a scanned setup code gives oathtool’s code after a reload', async ({
   await app.press('Save');
   await expect(authenticator.row('Firewall')).toBeVisible();
 
-  await page.reload();
+  await app.restartAt('/authenticator');
   await expect(async () => {
     const code = run('oathtool', ['--totp=sha256', '--time-step-size=60', '--base32', secret]);
     await expect(authenticator.row('Firewall')).toHaveAccessibleName(spoken(code), {

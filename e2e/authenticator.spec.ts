@@ -51,7 +51,7 @@ test('acceptance 3: HOTP gives the RFC codes and saves its counter', async ({
     await expect(authenticator.row('Bank')).toContainText(code);
   }
 
-  await page.reload();
+  await app.restartAt('/authenticator');
   await expect(authenticator.row('Bank')).toContainText('counter 2');
   await app.phone.set({ disk: 'full' });
   await app.press('Next code for Bank (ana)');

@@ -119,7 +119,7 @@ test('Home counts accounts, and asks for a backup and for recovery', async ({ ap
   await expect(card(page, /things to do/)).toContainText('Back up your accounts');
 
   await app.phone.loseKeychain();
-  await page.reload();
+  await app.restartAt('/');
   await expect(card(page, /things to do/)).toContainText('Recover your accounts');
   await expect(app.button('– Accounts')).toBeVisible();
 });

@@ -3,7 +3,6 @@ import { expect, test } from './support/app';
 test('a code scanned in Managed Mode enrolls the phone, and the first report is ok', async ({
   app,
   backend,
-  page,
 }) => {
   await app.open('/managed');
   await expect(app.text('Not enrolled')).toBeVisible();
@@ -22,7 +21,7 @@ test('a code scanned in Managed Mode enrolls the phone, and the first report is 
   expect(backend.reports).toHaveLength(1);
   await app.checkScreen('managed-enrolled');
 
-  await page.reload();
+  await app.restartAt('/managed');
   await expect.poll(() => backend.reports.length).toBe(2);
   await app.press('Unenroll');
   await app.checkScreen('managed-unenroll');

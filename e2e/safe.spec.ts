@@ -28,7 +28,7 @@ test('acceptance 8: create, add an entry, lock, a wrong password, the right one'
   await safe.unlock();
   await expect(safe.row('Mail')).toBeVisible();
 
-  await page.reload();
+  await app.restartAt('/safe');
   await safe.unlock();
   await app.press('Copy password of Mail');
   await expect.poll(app.phone.paste).toEqual({ text: 'hunter2', sensitive: true });
@@ -152,15 +152,12 @@ test('auto-lock clears every open screen, and gives a half-typed entry back', as
     await expect(app.field('Password')).toHaveValue('half-typed secret');
   }
   await app.press('Save');
+  await expect(app.button('Edit entry')).toBeVisible();
   await app.press('Show password');
   await expect(app.text('half-typed secret')).toBeVisible();
 });
 
-test('a failed save says so and keeps the edit, also across a lock', async ({
-  app,
-  safe,
-  page,
-}) => {
+test('a failed save says so and keeps the edit, also across a lock', async ({ app, safe }) => {
   await safe.import(await generateSafe(0));
   await app.phone.set({ disk: 'full' });
   await safe.addEntry({ Title: 'Kept' });
@@ -170,7 +167,7 @@ test('a failed save says so and keeps the edit, also across a lock', async ({
   await app.phone.set({ disk: 'healthy' });
   await app.press('Try again');
   await expect(app.text('Saved')).toBeVisible();
-  await page.reload();
+  await app.restartAt('/safe');
   await safe.unlock();
   await expect(safe.row('Kept')).toBeVisible();
 });

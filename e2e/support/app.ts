@@ -76,6 +76,11 @@ export const test = base.extend({
         await page.goto(path);
         await page.waitForFunction(() => window.merlonPhone);
       },
+      /** After going back, the browser's address follows the screen a moment later. */
+      async restartAt(path) {
+        await expect(page).toHaveURL(path);
+        await page.reload();
+      },
       /** The stand-ins' controls, each returning a promise: `await app.phone.set({ vpn: true })`. */
       phone: new Proxy(
         {},
